@@ -1,0 +1,37 @@
+from typing import Literal
+from uuid import UUID
+
+from app.branches.records import get_branch_record, get_referenced_record, is_already_created
+from app.context import RequestContext, require_coordinator
+from app.licenses.schemas import LicenseCreate, LicensePatch
+from app.models import License, User
+from app.mutations.base import BranchMutation
+from app.mutations.patches import apply_patch
+
+
+class CreateLicense(BranchMutation):
+    type: Literal["license.create"] = "license.create"
+    payload: LicenseCreate
+
+    async def apply(self, context: RequestContext) -> set[UUID]:
+        require_coordinator(context.caller)
+        if await is_already_created(context, License, self.payload.id):
+            return set()
+        await get_referenced_record(context, User, self.payload.holder_id, field="holderId")
+        context.session.add(License(branch_id=context.caller.branch_id, **dict(self.payload)))
+        return {self.payload.holder_id}
+
+
+class UpdateLicense(BranchMutation):
+    type: Literal["license.update"] = "license.update"
+    record_id: UUID
+    payload: LicensePatch
+
+    async def apply(self, context: RequestContext) -> set[UUID]:
+        require_coordinator(context.caller)
+        license = await get_branch_record(context, License, self.record_id)
+        apply_patch(license, self.payload, now=context.now)
+        return {license.holder_id}
+
+
+LicenseMutation = CreateLicense | UpdateLicense

@@ -1,0 +1,65 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
+from pydantic.alias_generators import to_camel
+
+from app.adapters.job_queue import CeleryJobQueue
+from app.adapters.media_storage import DiskMediaStorage
+from app.body_limit import BodyLimitMiddleware
+from app.context import Services
+from app.database import create_database_engine, create_session_factory
+from app.error_handlers import register_error_handlers
+from app.routes import ROUTERS
+from app.schemas import ErrorBody
+from app.settings import AdapterSettings, Settings
+
+GZIP_LEVEL = 4
+
+
+@asynccontextmanager
+async def lifespan(app: FastAPI) -> AsyncIterator[None]:
+    engine = create_database_engine(app.state.settings)
+    app.state.engine = engine
+    app.state.session_factory = create_session_factory(engine)
+    yield
+    await engine.dispose()
+
+
+def create_api() -> FastAPI:
+    """Create the routes and middleware, which need no settings."""
+    app = FastAPI(
+        title="Pestmark API",
+        version="1.0.0",
+        lifespan=lifespan,
+        # The interactive documentation pages load scripts from a third-party host.
+        docs_url=None,
+        redoc_url=None,
+        generate_unique_id_function=lambda route: to_camel(route.name),
+        responses={"default": {"model": ErrorBody, "description": "Error"}},
+    )
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)
+    register_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app
+
+
+def create_app(settings: Settings, services: Services) -> FastAPI:
+    app = create_api()
+    app.state.settings = settings
+    app.state.services = services
+    return app
+
+
+def create_production_app() -> FastAPI:
+    """The factory for `uvicorn --factory app.main:create_production_app`."""
+    settings = Settings()
+    adapter_settings = AdapterSettings()
+    services = Services(
+        job_queue=CeleryJobQueue(adapter_settings.redis_url),
+        media_storage=DiskMediaStorage(adapter_settings.media_directory),
+    )
+    return create_app(settings, services)

@@ -1,0 +1,53 @@
+"""Loads a work order for writing."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import joinedload, selectinload
+
+from app.context import RequestContext
+from app.errors import NotFoundError
+from app.models import WorkOrder
+from app.models.work_order import generate_version
+from app.work_orders.visibility import build_known_condition
+
+LOAD_OPTIONS = (
+    joinedload(WorkOrder.license),
+    joinedload(WorkOrder.treatment_type),
+    joinedload(WorkOrder.site_data),
+    joinedload(WorkOrder.plan),
+    selectinload(WorkOrder.photos),
+    selectinload(WorkOrder.points),
+    selectinload(WorkOrder.readings),
+    selectinload(WorkOrder.pest_entries),
+    selectinload(WorkOrder.treatment_runs),
+    selectinload(WorkOrder.product_applications),
+    selectinload(WorkOrder.tombstones),
+)
+
+
+async def lock_work_order(context: RequestContext, *, work_order_id: UUID) -> WorkOrder:
+    """Lock the work order's row until the transaction ends, and load all its records."""
+    locked_id = await context.session.scalar(
+        select(WorkOrder.id)
+        .where(WorkOrder.id == work_order_id, build_known_condition(context.caller))
+        .with_for_update(key_share=True)
+    )
+    if locked_id is None:
+        raise NotFoundError(f"No work order with id={work_order_id}")
+
+    # A separate statement: rows joined to the locking one would predate the wait for the lock.
+    work_orders = await context.session.scalars(
+        select(WorkOrder)
+        .where(WorkOrder.id == locked_id)
+        .options(*LOAD_OPTIONS)
+        .execution_options(populate_existing=True)
+    )
+    return work_orders.one()
+
+
+def mark_changed(work_order: WorkOrder, *, now: datetime) -> None:
+    """Give the work order a new version, so that every phone pulls its snapshot again."""
+    work_order.version = generate_version()
+    work_order.updated_at = now

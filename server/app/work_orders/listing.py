@@ -1,0 +1,29 @@
+from app.context import RequestContext
+from app.models import WorkOrder
+from app.pagination import RowPage, fetch_page
+from app.work_orders.schemas import WorkOrderQuery
+from app.work_orders.search import build_search_condition
+from app.work_orders.visibility import select_visible_work_orders
+
+
+async def list_work_orders(context: RequestContext, *, query: WorkOrderQuery) -> RowPage[WorkOrder]:
+    statement = select_visible_work_orders(context.caller)
+    if query.license_id:
+        statement = statement.where(WorkOrder.license_id == query.license_id)
+    if query.assignee_id:
+        statement = statement.where(WorkOrder.assignee_id == query.assignee_id)
+    if query.status:
+        statement = statement.where(WorkOrder.status.in_(query.status))
+    if query.search:
+        statement = statement.where(build_search_condition(query.search))
+    if query.scheduled_from:
+        statement = statement.where(WorkOrder.scheduled_at >= query.scheduled_from)
+    if query.scheduled_to:
+        statement = statement.where(WorkOrder.scheduled_at < query.scheduled_to)
+    return await fetch_page(
+        context.session,
+        statement,
+        sort_column=WorkOrder.scheduled_at,
+        query=query,
+        is_descending=query.direction == "descending",
+    )

@@ -1,0 +1,25 @@
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from app.context import Services
+from app.database import create_database_engine
+from app.models import Branch
+from app.settings import Settings
+from dev.demo.branch import create_demo_branch
+from dev.demo.orders import PENDING_ORDERS, add_order
+
+
+async def seed_empty_database(settings: Settings, services: Services) -> None:
+    engine = create_database_engine(settings)
+    # The outer transaction makes the seed atomic, although each mutation commits its session.
+    async with engine.begin() as connection:
+        session = AsyncSession(connection, expire_on_commit=False)
+        if await session.scalar(select(Branch.id).limit(1)) is None:
+            await add_demo_data(session, services)
+    await engine.dispose()
+
+
+async def add_demo_data(session: AsyncSession, services: Services) -> None:
+    branch = await create_demo_branch(session, services.media_storage, services.get_time())
+    for order in PENDING_ORDERS:
+        await add_order(branch, order)

@@ -1,0 +1,5 @@
+pytest_plugins = [
+    "test.fixtures.application",
+    "test.fixtures.users",
+    "test.fixtures.work_orders",
+]
