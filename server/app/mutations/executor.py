@@ -14,6 +14,7 @@ from app.mutations.access import LATE_RECORD_CODES, check_mutation_access
 from app.mutations.base import BranchMutation, FieldMutation, Mutation, OrderMutation
 from app.mutations.schemas import MutationResult
 from app.schemas import ErrorBody
+from app.series.visits import refresh_later_visits
 from app.updates.notifications import notify_change
 from app.work_orders.aggregate import lock_work_order, mark_changed
 
@@ -53,9 +54,11 @@ async def commit_order_mutations(
         mark_changed(work_order, now=context.now)
 
     results = await execute_new_mutations(context, mutations, apply_mutation)
+    assignee_ids: set[UUID] = set()
+    if work_order.version != initial_version:
+        assignee_ids = await refresh_later_visits(context.session, work_order=work_order)
+        assignee_ids |= {initial_assignee_id, work_order.assignee_id}
     # Coordinators are notified of rejections too, which can be late field records.
-    is_changed = work_order.version != initial_version
-    assignee_ids = [initial_assignee_id, work_order.assignee_id] if is_changed else []
     await notify_change(context, technician_ids=assignee_ids)
     await context.session.commit()
     return results

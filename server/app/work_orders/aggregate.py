@@ -4,7 +4,7 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import select
-from sqlalchemy.orm import joinedload, selectinload
+from sqlalchemy.orm import aliased, joinedload, selectinload
 
 from app.context import RequestContext
 from app.errors import NotFoundError
@@ -28,19 +28,26 @@ LOAD_OPTIONS = (
 
 
 async def lock_work_order(context: RequestContext, *, work_order_id: UUID) -> WorkOrder:
-    """Lock the work order's row until the transaction ends, and load all its records."""
-    locked_id = await context.session.scalar(
-        select(WorkOrder.id)
+    """Lock the work order's row until the transaction ends, and load all its records.
+
+    A visit can update other visits, so the first visit of its series is locked before it. The
+    lock order is therefore: first visit, other visits, branch.
+    """
+    locked = aliased(WorkOrder)
+    locked_ids = await context.session.scalars(
+        select(locked.id)
+        .join(WorkOrder, locked.id.in_([WorkOrder.series_id, WorkOrder.id]))
         .where(WorkOrder.id == work_order_id, build_known_condition(context.caller))
-        .with_for_update(key_share=True)
+        .order_by(locked.id == work_order_id)
+        .with_for_update(key_share=True, of=locked)
     )
-    if locked_id is None:
+    if not locked_ids.all():
         raise NotFoundError(f"No work order with id={work_order_id}")
 
     # A separate statement: rows joined to the locking one would predate the wait for the lock.
     work_orders = await context.session.scalars(
         select(WorkOrder)
-        .where(WorkOrder.id == locked_id)
+        .where(WorkOrder.id == work_order_id)
         .options(*LOAD_OPTIONS)
         .execution_options(populate_existing=True)
     )

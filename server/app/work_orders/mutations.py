@@ -5,6 +5,8 @@ from app.branches.records import is_already_created
 from app.context import RequestContext, require_coordinator
 from app.models import WorkOrder
 from app.mutations.base import BranchMutation, CoordinatorMutation, FieldMutation
+from app.series.schemas import FollowUpCreate
+from app.series.service import schedule_follow_up, schedule_recurring_visit
 from app.work_orders.schemas import WorkOrderCreate, WorkOrderPatch
 from app.work_orders.service import create_work_order, update_work_order
 from app.work_orders.status import cancel_work_order, complete_work_order, start_work_order
@@ -50,8 +52,24 @@ class CompleteWorkOrder(FieldMutation):
     async def apply(self, context: RequestContext, work_order: WorkOrder) -> None:
         completed_at = self.get_effective_time(context.now)
         complete_work_order(work_order=work_order, completed_at=completed_at)
+        await schedule_recurring_visit(context, work_order=work_order)
+
+
+class ScheduleFollowUp(CoordinatorMutation):
+    """`workOrderId` is the completed work order, and the payload's `id` is the new visit."""
+
+    type: Literal["workOrder.scheduleFollowUp"] = "workOrder.scheduleFollowUp"
+    payload: FollowUpCreate
+
+    async def apply(self, context: RequestContext, work_order: WorkOrder) -> None:
+        await schedule_follow_up(context, work_order=work_order, body=self.payload)
 
 
 WorkOrderMutation = (
-    CreateWorkOrder | UpdateWorkOrder | CancelWorkOrder | StartWorkOrder | CompleteWorkOrder
+    CreateWorkOrder
+    | UpdateWorkOrder
+    | CancelWorkOrder
+    | StartWorkOrder
+    | CompleteWorkOrder
+    | ScheduleFollowUp
 )

@@ -16,8 +16,8 @@ from app.work_orders.schemas import (
     WorkOrderReceipt,
     WorkOrderSnapshot,
 )
+from app.work_orders.service import get_work_order_receipt
 from app.work_orders.snapshots import get_snapshot
-from app.work_orders.visibility import get_visible_work_order
 
 router = APIRouter(prefix="/work-orders", tags=["work orders"])
 
@@ -34,9 +34,8 @@ async def create_work_order(body: WorkOrderCreate, request: WriteRequest) -> Wor
     receipt = await request.commit_mutation(
         mutations.CreateWorkOrder, work_order_id=body.id, payload=body
     )
-    work_order = await get_visible_work_order(request.context, work_order_id=body.id)
-    return WorkOrderReceipt(
-        **dict(WorkOrder.model_validate(work_order)), mutation_id=receipt.mutation_id
+    return await get_work_order_receipt(
+        request.context, work_order_id=body.id, mutation_id=receipt.mutation_id
     )
 
 

@@ -15,6 +15,7 @@ from app.points.schemas import MeasurementPoint
 from app.product_applications.schemas import ProductApplication
 from app.readings.schemas import Reading
 from app.schemas import Instant, Name, Notes, OptionalName, RequestModel
+from app.series.schemas import PreviousVisit
 from app.site_data.schemas import SiteData
 from app.treatment_runs.schemas import TreatmentRun
 from app.treatment_types.schemas import ExposureTarget
@@ -63,6 +64,7 @@ class WorkOrderSnapshot(WorkOrder):
     pest_entries: list[PestEntry]
     treatment_runs: list[TreatmentRun]
     product_applications: list[ProductApplication]
+    previous_visits: list[PreviousVisit] = Field(description="At most six, newest first.")
 
 
 class WorkOrderCreate(RequestModel):

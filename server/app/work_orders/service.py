@@ -7,8 +7,12 @@ from app.context import RequestContext
 from app.errors import ConflictError, InvalidFieldError
 from app.models import License, SiteData, TreatmentType, User, WorkOrder, WorkOrderStatus
 from app.mutations.patches import apply_edits, select_newer_edits
-from app.work_orders.schemas import WorkOrderCreate, WorkOrderPatch
+from app.series.copying import assign_inherited_records
+from app.series.visits import list_open_visits
+from app.work_orders import schemas
+from app.work_orders.schemas import WorkOrderCreate, WorkOrderPatch, WorkOrderReceipt
 from app.work_orders.search import update_search_text
+from app.work_orders.visibility import get_visible_work_order
 
 ASSIGNMENT_FIELDS = ("assignee_id", "license_id", "scheduled_at")
 
@@ -23,22 +27,30 @@ async def create_work_order(context: RequestContext, *, body: WorkOrderCreate) -
         license_id=body.license_id,
         scheduled_at=body.scheduled_at,
     )
-    return await insert_work_order(context, body=body)
-
-
-async def insert_work_order(context: RequestContext, *, body: WorkOrderCreate) -> WorkOrder:
-    """Add a work order with the branch's next code, without checking its references."""
     work_order = WorkOrder(
         **body.model_dump(by_alias=False, exclude={"exposure_target"}),
         exposure_target=body.exposure_target and body.exposure_target.model_dump(),
-        branch_id=context.caller.branch_id,
-        code=await issue_order_code(context),
-        updated_at=context.now,
         site_data=SiteData(),
     )
+    await insert_work_order(context, work_order=work_order)
+    return work_order
+
+
+async def insert_work_order(context: RequestContext, *, work_order: WorkOrder) -> None:
+    """Add `work_order` with the branch's next code, without checking its references."""
+    work_order.branch_id = context.caller.branch_id
+    work_order.code = await issue_order_code(context)
+    work_order.updated_at = context.now
     update_search_text(work_order)
     context.session.add(work_order)
-    return work_order
+
+
+async def get_work_order_receipt(
+    context: RequestContext, *, work_order_id: UUID, mutation_id: UUID
+) -> WorkOrderReceipt:
+    work_order = await get_visible_work_order(context, work_order_id=work_order_id)
+    summary = schemas.WorkOrder.model_validate(work_order)
+    return WorkOrderReceipt(**dict(summary), mutation_id=mutation_id)
 
 
 async def issue_order_code(context: RequestContext) -> str:
@@ -73,10 +85,27 @@ async def update_work_order(
     if license.holder_id != work_order.assignee_id:
         former_ids = {*work_order.former_assignee_ids, work_order.assignee_id}
         work_order.former_assignee_ids = sorted(former_ids)
+    initial_scheduled_at = work_order.scheduled_at
+    initial_interval = work_order.repeat_interval
     apply_edits(work_order, edits, now=context.now)
     work_order.license = license
     work_order.treatment_type = treatment_type
     update_search_text(work_order)
+    assign_inherited_records(work_order)
+
+    is_interval_changed = work_order.repeat_interval != initial_interval
+    if is_interval_changed or work_order.scheduled_at != initial_scheduled_at:
+        work_order.repeat_anchor_at = work_order.scheduled_at
+    if is_interval_changed and work_order.status == WorkOrderStatus.COMPLETED:
+        await propagate_repeat_interval(context, work_order=work_order)
+
+
+async def propagate_repeat_interval(context: RequestContext, *, work_order: WorkOrder) -> None:
+    """Copy the interval of a completed `work_order` to the visit that continues its series."""
+    for visit in await list_open_visits(context.session, work_order=work_order):
+        if visit.repeat_interval:
+            visit.repeat_interval = work_order.repeat_interval
+            visit.repeat_anchor_at = visit.scheduled_at
 
 
 async def get_assignable_license(

@@ -11,6 +11,7 @@ from sqlalchemy.orm import InstrumentedAttribute, joinedload
 
 from app import models
 from app.context import RequestContext
+from app.series.findings import load_previous_visits
 from app.work_orders import schemas
 from app.work_orders.schemas import WorkOrderSnapshot
 from app.work_orders.visibility import get_visible_work_order, select_visible_work_orders
@@ -52,12 +53,14 @@ async def load_snapshots(
         name: await load_collection(context.session, sort_column, work_order_ids)
         for name, sort_column in SORT_COLUMNS.items()
     }
+    previous_visits = await load_previous_visits(context.session, work_order_ids=work_order_ids)
     return [
         WorkOrderSnapshot.model_validate(
             {
                 **dict(schemas.WorkOrder.model_validate(work_order)),
                 "site_data": work_order.site_data,
                 "plan": work_order.plan,
+                "previous_visits": previous_visits[work_order.id],
                 **{name: records[work_order.id] for name, records in collections.items()},
             }
         )
