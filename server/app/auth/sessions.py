@@ -10,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from app.context import Caller
 from app.errors import UnauthorizedError
 from app.models import AuthSession, Branch, User
+from app.updates.notifications import notify_revocation
 
 SESSION_LIFETIME = timedelta(days=90)
 TOKEN_ALGORITHM = "HS256"
@@ -65,3 +66,15 @@ def decode_token(token: str, secret_key: str) -> TokenClaims:
 
 async def revoke_session(session: AsyncSession, *, auth_session_id: UUID) -> None:
     await session.execute(delete(AuthSession).where(AuthSession.id == auth_session_id))
+    await notify_revocation(session, auth_session_id=auth_session_id)
+
+
+async def revoke_user_sessions(
+    session: AsyncSession, *, user_id: UUID, excluded_session_id: UUID | None = None
+) -> None:
+    session_ids = await session.scalars(
+        select(AuthSession.id).where(AuthSession.user_id == user_id)
+    )
+    for auth_session_id in session_ids.all():
+        if auth_session_id != excluded_session_id:
+            await revoke_session(session, auth_session_id=auth_session_id)

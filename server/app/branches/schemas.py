@@ -1,11 +1,15 @@
 from datetime import datetime
 from typing import Annotated
-from uuid import UUID
+from uuid import UUID, uuid4
 from zoneinfo import available_timezones
 
-from pydantic import AfterValidator
+from pydantic import AfterValidator, Field
 
+from app.mutations.patches import FieldEdit, Patch
 from app.schemas import ApiModel, Email, Name, RequestModel
+
+MIN_RETENTION_YEARS = 1
+MAX_RETENTION_YEARS = 30
 
 # "Factory" and "localtime" are zoneinfo files that the phone's Intl does not accept.
 TIME_ZONE_NAMES = {name.lower(): name for name in available_timezones() - {"Factory", "localtime"}}
@@ -19,6 +23,7 @@ def normalize_time_zone(text: str) -> str:
 
 
 TimeZoneName = Annotated[Name, AfterValidator(normalize_time_zone)]
+RetentionYears = Annotated[int, Field(strict=True, ge=MIN_RETENTION_YEARS, le=MAX_RETENTION_YEARS)]
 
 
 class Branch(ApiModel):
@@ -34,3 +39,16 @@ class BranchCreate(RequestModel):
     time_zone: TimeZoneName
     coordinator_email: Email
     coordinator_name: Name
+
+
+class BranchPatch(Patch):
+    """Sent only online, so the edit that arrives last wins."""
+
+    name: FieldEdit[Name] | None = None
+    time_zone: FieldEdit[TimeZoneName] | None = None
+    retention_years: FieldEdit[RetentionYears] | None = None
+
+
+class SetupRecordCreate(RequestModel):
+    id: UUID = Field(default_factory=uuid4)
+    name: Name

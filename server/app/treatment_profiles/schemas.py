@@ -1,9 +1,10 @@
 from uuid import UUID
 
+from app.branches.schemas import SetupRecordCreate
 from app.models import DeviceType
-from app.mutations.patches import PatchableSchema
+from app.mutations.patches import FieldEdit, Patch, PatchableSchema
 from app.readings.schemas import MeasuredValue, Unit
-from app.schemas import RequestModel
+from app.schemas import Name, RequestModel
 from app.treatment_types.schemas import DurationMin
 
 
@@ -19,3 +20,15 @@ class TreatmentProfile(PatchableSchema):
     name: str
     params: TreatmentParams
     is_archived: bool
+
+
+class TreatmentProfileCreate(SetupRecordCreate):
+    device_type: DeviceType
+    params: TreatmentParams
+
+
+class TreatmentProfilePatch(Patch):
+    name: FieldEdit[Name] | None = None
+    device_type: FieldEdit[DeviceType] | None = None
+    params: FieldEdit[TreatmentParams] | None = None
+    is_archived: FieldEdit[bool] | None = None

@@ -3,10 +3,12 @@ from uuid import UUID
 
 from pydantic import BaseModel
 from sqlalchemy import func, select
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.context import RequestContext
 
 CHANGE_CHANNEL = "pestmark_changes"
+REVOCATION_CHANNEL = "pestmark_revocations"
 # Keeps the payload under PostgreSQL's limit of 8,000 bytes.
 MAX_LISTED_TECHNICIAN_COUNT = 100
 
@@ -32,3 +34,8 @@ async def notify_change(context: RequestContext, *, technician_ids: Iterable[UUI
     )
     payload = notification.model_dump_json()
     await context.session.execute(select(func.pg_notify(CHANGE_CHANNEL, payload)))
+
+
+async def notify_revocation(session: AsyncSession, *, auth_session_id: UUID) -> None:
+    """Close the session's websockets in every API process when the transaction commits."""
+    await session.execute(select(func.pg_notify(REVOCATION_CHANNEL, str(auth_session_id))))

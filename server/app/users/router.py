@@ -1,14 +1,16 @@
 from typing import Annotated
+from uuid import UUID
 
 from fastapi import APIRouter, BackgroundTasks, Query, status
 
 from app.branches.service import get_branch
 from app.dependencies import AppServices, CoordinatorContext, UserContext
+from app.errors import ConflictError
 from app.pagination import PageQuery
 from app.schemas import Page
 from app.updates.notifications import notify_change
-from app.users import service
-from app.users.schemas import TeamMember, User, UserInvite
+from app.users import membership, profile, service
+from app.users.schemas import PasswordUpdate, ProfilePatch, TeamMember, User, UserInvite
 
 router = APIRouter(tags=["users"])
 
@@ -16,6 +18,21 @@ router = APIRouter(tags=["users"])
 @router.get("/me")
 async def get_current_user(context: UserContext) -> User:
     return User.model_validate(await service.get_user(context, user_id=context.caller.user_id))
+
+
+@router.patch("/me")
+async def update_current_user(body: ProfilePatch, context: UserContext) -> User:
+    await profile.update_profile(context, patch=body)
+    await context.session.commit()
+    return await get_current_user(context)
+
+
+@router.put("/me/password")
+async def set_password(body: PasswordUpdate, context: UserContext) -> User:
+    """The current password is not required: a user who forgot it signs in with a code."""
+    await profile.set_password(context, password=body.password)
+    await context.session.commit()
+    return await get_current_user(context)
 
 
 @router.get("/users")
@@ -42,4 +59,36 @@ async def invite_user(
         email=body.email, display_name=body.display_name, branch_name=branch.name
     )
     background_tasks.add_task(services.job_queue.enqueue_mail, mail)
+    return TeamMember.model_validate(user)
+
+
+@router.post("/users/{record_id}/resend-invitation", status_code=status.HTTP_202_ACCEPTED)
+async def resend_invitation(
+    record_id: UUID,
+    context: CoordinatorContext,
+    services: AppServices,
+    background_tasks: BackgroundTasks,
+) -> TeamMember:
+    branch = await get_branch(context)
+    user = await service.get_user(context, user_id=record_id)
+    if not user.is_active or user.email is None:
+        raise ConflictError(f"The user with id={record_id} is deactivated", code="user_inactive")
+    mail = service.build_invitation_mail(
+        email=user.email, display_name=user.display_name, branch_name=branch.name
+    )
+    background_tasks.add_task(services.job_queue.enqueue_mail, mail)
+    return TeamMember.model_validate(user)
+
+
+@router.post("/users/{record_id}/deactivate")
+async def deactivate_user(record_id: UUID, context: CoordinatorContext) -> TeamMember:
+    user = await membership.deactivate_user(context, user_id=record_id)
+    await context.session.commit()
+    return TeamMember.model_validate(user)
+
+
+@router.post("/users/{record_id}/reactivate")
+async def reactivate_user(record_id: UUID, context: CoordinatorContext) -> TeamMember:
+    user = await membership.reactivate_user(context, user_id=record_id)
+    await context.session.commit()
     return TeamMember.model_validate(user)

@@ -3,7 +3,9 @@ from uuid import UUID, uuid4
 
 from pydantic import Field
 
+from app.limits import MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH
 from app.models import UserRole
+from app.mutations.patches import FieldEdit, Patch
 from app.schemas import ApiModel, Email, Name, RequestModel
 
 
@@ -29,3 +31,13 @@ class UserInvite(RequestModel):
     email: Email
     display_name: Name
     role: UserRole = UserRole.TECHNICIAN
+
+
+class ProfilePatch(Patch):
+    """Sent only online, so the edit that arrives last wins."""
+
+    display_name: FieldEdit[Name] | None = None
+
+
+class PasswordUpdate(RequestModel):
+    password: str = Field(min_length=MIN_PASSWORD_LENGTH, max_length=MAX_PASSWORD_LENGTH)

@@ -1,13 +1,17 @@
-from app.context import RequestContext
+from app.context import RequestContext, require_coordinator
 from app.models import WorkOrder
+from app.overview.attention import build_attention_condition
 from app.pagination import RowPage, fetch_page
-from app.work_orders.schemas import WorkOrderQuery
+from app.work_orders.schemas import AttentionKind, WorkOrderQuery
 from app.work_orders.search import build_search_condition
 from app.work_orders.visibility import select_visible_work_orders
 
 
 async def list_work_orders(context: RequestContext, *, query: WorkOrderQuery) -> RowPage[WorkOrder]:
     statement = select_visible_work_orders(context.caller)
+    if query.attention:
+        require_coordinator(context.caller)
+        statement = statement.where(build_attention_condition(context, query.attention))
     if query.license_id:
         statement = statement.where(WorkOrder.license_id == query.license_id)
     if query.assignee_id:
@@ -20,10 +24,11 @@ async def list_work_orders(context: RequestContext, *, query: WorkOrderQuery) ->
         statement = statement.where(WorkOrder.scheduled_at >= query.scheduled_from)
     if query.scheduled_to:
         statement = statement.where(WorkOrder.scheduled_at < query.scheduled_to)
+    is_review_list = query.attention == AttentionKind.UNREVIEWED
     return await fetch_page(
         context.session,
         statement,
-        sort_column=WorkOrder.scheduled_at,
+        sort_column=WorkOrder.completed_at if is_review_list else WorkOrder.scheduled_at,
         query=query,
         is_descending=query.direction == "descending",
     )

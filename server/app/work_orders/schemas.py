@@ -1,4 +1,5 @@
 from datetime import datetime
+from enum import StrEnum
 from typing import Annotated, Literal, Self
 from uuid import UUID
 
@@ -98,7 +99,23 @@ class WorkOrderPatch(Patch):
         return self
 
 
+class AttentionKind(StrEnum):
+    """Why a work order needs a coordinator, most urgent first."""
+
+    UNDER_GAS = "under_gas"
+    POSSIBLY_UNDER_GAS = "possibly_under_gas"
+    PROBLEM_REPORTED = "problem_reported"
+    LATE_RECORDS = "late_records"
+    OVERDUE = "overdue"
+    EXPIRED_LICENSE = "expired_license"
+    INVALID_ASSIGNMENT = "invalid_assignment"
+    UNREVIEWED = "unreviewed"
+
+
 class WorkOrderQuery(PageQuery):
+    attention: AttentionKind | None = Field(
+        default=None, description="For coordinators. unreviewed is sorted by completedAt."
+    )
     license_id: UUID | None = None
     assignee_id: UUID | None = None
     status: list[WorkOrderStatus] = Field(default_factory=list, max_length=len(WorkOrderStatus))

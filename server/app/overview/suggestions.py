@@ -1,0 +1,30 @@
+from sqlalchemy import func, select
+
+from app.context import RequestContext
+from app.models import WorkOrder
+from app.overview.schemas import SiteSuggestion
+from app.work_orders.search import build_search_condition
+from app.work_orders.visibility import build_visible_condition
+
+MAX_SUGGESTION_COUNT = 8
+# Bounds the grouping when a short search matches most of the branch's history.
+MAX_MATCH_COUNT = 500
+
+
+async def list_site_suggestions(context: RequestContext, *, search: str) -> list[SiteSuggestion]:
+    """Return the distinct clients and addresses that match `search`, latest visit first."""
+    matches = (
+        select(WorkOrder.client_name, WorkOrder.address_label, WorkOrder.scheduled_at)
+        .where(build_visible_condition(context.caller), build_search_condition(search))
+        .order_by(WorkOrder.scheduled_at.desc())
+        .limit(MAX_MATCH_COUNT)
+        .subquery()
+    )
+    site_columns = (matches.c.client_name, matches.c.address_label)
+    rows = await context.session.execute(
+        select(*site_columns)
+        .group_by(*site_columns)
+        .order_by(func.max(matches.c.scheduled_at).desc(), *site_columns)
+        .limit(MAX_SUGGESTION_COUNT)
+    )
+    return [SiteSuggestion.model_validate(row) for row in rows]
