@@ -35,6 +35,11 @@ class Mutation(ApiModel):
         """Return when the edit was made. A phone's clock can be ahead, so `now` is the limit."""
         return min(self.edited_at, now)
 
+    def get_event_time(self, reported_at: datetime | None, now: datetime) -> datetime:
+        """Return when a recorded event happened. The edit's time is the default and the limit."""
+        effective_time = self.get_effective_time(now)
+        return min(reported_at or effective_time, effective_time)
+
 
 class BranchMutation(Mutation):
     """A mutation with no existing work order. It runs under the branch's row lock."""

@@ -1,8 +1,12 @@
 from datetime import datetime
+from typing import Annotated
 from uuid import UUID
 
+from pydantic import Field
+
 from app.products.schemas import ProductDetails
-from app.schemas import ApiModel
+from app.readings.schemas import MAX_MEASURED_MAGNITUDE, Unit
+from app.schemas import ApiModel, Instant, Number, OptionalName, RequestModel
 
 
 class ProductApplication(ApiModel):
@@ -19,3 +23,15 @@ class ProductApplication(ApiModel):
     applicator_name: str | None
     applicator_license_number: str | None
     created_by: UUID
+
+
+class ProductApplicationCreate(RequestModel):
+    id: UUID
+    product_id: UUID
+    amount: Annotated[Number, Field(gt=0, le=MAX_MEASURED_MAGNITUDE)]
+    unit: Unit
+    lot: OptionalName = ""
+    method: OptionalName = ""
+    treated_site: OptionalName = ""
+    target_pest: OptionalName = ""
+    applied_at: Instant | None = None

@@ -1,11 +1,13 @@
 from typing import Annotated
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from pydantic import Field
 
-from app.mutations.patches import PatchableSchema
+from app.mutations.patches import FieldEdit, Patch, PatchableSchema
 from app.readings.schemas import MAX_MEASURED_MAGNITUDE, Quantity, Unit
-from app.schemas import ApiModel, Number, RequestModel
+from app.schemas import ApiModel, Name, Number, OptionalName, RequestModel
+
+Percentage = Annotated[Number, Field(ge=0, le=100)]
 
 
 class Fumigant(RequestModel):
@@ -29,3 +31,25 @@ class Product(ProductDetails, PatchableSchema):
     default_unit: str
     default_method: str
     is_archived: bool
+
+
+class ProductCreate(RequestModel):
+    id: UUID = Field(default_factory=uuid4)
+    name: Name
+    registration_number: OptionalName
+    active_ingredient: Name
+    active_ingredient_pct: Percentage
+    default_unit: Unit
+    default_method: OptionalName = ""
+    fumigant: Fumigant | None = None
+
+
+class ProductPatch(Patch):
+    name: FieldEdit[Name] | None = None
+    registration_number: FieldEdit[OptionalName] | None = None
+    active_ingredient: FieldEdit[Name] | None = None
+    active_ingredient_pct: FieldEdit[Percentage] | None = None
+    default_unit: FieldEdit[Unit] | None = None
+    default_method: FieldEdit[OptionalName] | None = None
+    fumigant: FieldEdit[Fumigant | None] | None = None
+    is_archived: FieldEdit[bool] | None = None

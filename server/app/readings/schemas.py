@@ -1,12 +1,12 @@
 from datetime import datetime
-from typing import Annotated
+from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, model_validator
 
 from app.limits import MAX_UNIT_LENGTH
 from app.models import ReadingMode, ReadingSource, ReadingTrend
-from app.schemas import ApiModel, Number
+from app.schemas import ApiModel, Instant, Number, OptionalName, RequestModel
 
 MAX_MEASURED_MAGNITUDE = 1e9
 
@@ -29,3 +29,24 @@ class Reading(ApiModel):
     trend: ReadingTrend | None
     taken_at: datetime
     created_by: UUID
+
+
+class ReadingCreate(RequestModel):
+    id: UUID
+    point_id: UUID
+    device_id: UUID | None = None
+    source: ReadingSource = ReadingSource.DEVICE
+    instrument: OptionalName = ""
+    mode: ReadingMode
+    quantity: Quantity
+    unit: Unit
+    value: MeasuredValue
+    is_unstable: bool = False
+    trend: ReadingTrend | None = None
+    taken_at: Instant | None = None
+
+    @model_validator(mode="after")
+    def check_device_matches_source(self) -> Self:
+        if (self.source == ReadingSource.MANUAL) != (self.device_id is None):
+            raise ValueError("deviceId must be set for source=device and null for source=manual")
+        return self

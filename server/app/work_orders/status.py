@@ -13,6 +13,12 @@ def require_status(work_order: WorkOrder, expected: WorkOrderStatus) -> None:
         )
 
 
+def require_started(work_order: WorkOrder) -> None:
+    """Require status=in_progress, or status=completed for a coordinator's correction."""
+    if work_order.status != WorkOrderStatus.COMPLETED:
+        require_status(work_order, WorkOrderStatus.IN_PROGRESS)
+
+
 def start_work_order(*, work_order: WorkOrder, started_at: datetime) -> None:
     if work_order.status == WorkOrderStatus.IN_PROGRESS:
         return

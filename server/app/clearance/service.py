@@ -1,0 +1,165 @@
+"""Maintains a work order's under_gas_since, aeration_started_at, cleared_at and cleared_by."""
+
+from collections.abc import Sequence
+from datetime import datetime
+from http import HTTPStatus
+from uuid import UUID
+
+from sqlalchemy import func, or_, select
+
+from app.clearance import rules
+from app.context import Caller, RequestContext
+from app.errors import ConflictError, ForbiddenError
+from app.models import (
+    LateRecordState,
+    MutationLogEntry,
+    ProductApplication,
+    Reading,
+    WorkOrder,
+    WorkOrderStatus,
+)
+from app.products.schemas import Fumigant
+
+
+def start_aeration(*, work_order: WorkOrder, started_at: datetime) -> None:
+    if work_order.aeration_started_at:
+        return
+    applications = rules.list_fumigant_applications(work_order)
+    if not applications:
+        raise ConflictError(f"{work_order.code} has no fumigant application", code="not_under_gas")
+    applied_at = max(application.applied_at for application in applications)
+    if started_at < applied_at:
+        raise ConflictError(
+            f"Aeration at {started_at} precedes the application at {applied_at}",
+            code="aeration_before_application",
+        )
+    work_order.aeration_started_at = started_at
+
+
+def issue_clearance(caller: Caller, *, work_order: WorkOrder, issued_at: datetime) -> None:
+    if caller.user_id != work_order.license.holder_id:
+        raise ForbiddenError(
+            f"The license of {work_order.code} is held by another user", code="not_license_holder"
+        )
+    if work_order.cleared_at:
+        return
+    blockers = rules.list_clearance_blockers(work_order, now=issued_at)
+    if blockers:
+        failed_checks = [
+            {"pointId": check.point_id, "gas": check.limit.gas, "reason": check.reason}
+            for check in rules.list_point_checks(work_order, now=issued_at)
+            if check.reason
+        ]
+        raise ConflictError(
+            f"The clearance of {work_order.code} is blocked by: {', '.join(blockers)}",
+            code="clearance_blocked",
+            details={"blockers": blockers, "checks": failed_checks},
+        )
+    work_order.under_gas_since = None
+    work_order.cleared_at = issued_at
+    work_order.cleared_by = caller.user_id
+
+
+def withdraw_clearance(work_order: WorkOrder) -> None:
+    """Put the work order under gas from its first fumigant application, if it has one."""
+    applications = rules.list_fumigant_applications(work_order)
+    work_order.under_gas_since = min((item.applied_at for item in applications), default=None)
+    work_order.cleared_at = None
+    work_order.cleared_by = None
+    # The license holder cannot measure or clear a completed work order, so it is reopened.
+    if work_order.under_gas_since and work_order.status == WorkOrderStatus.COMPLETED:
+        work_order.status = WorkOrderStatus.IN_PROGRESS
+        work_order.completed_at = None
+        work_order.reviewed_at = None
+
+
+def restart_fumigation(work_order: WorkOrder) -> None:
+    """Require a new aeration and clearance after a change of the fumigant applications."""
+    work_order.aeration_started_at = None
+    withdraw_clearance(work_order)
+
+
+def review_added_reading(*, work_order: WorkOrder, reading: Reading) -> None:
+    """Withdraw the clearance for a reading above the limit, unless the clearance superseded it."""
+    if work_order.cleared_at is None:
+        return
+    limit = rules.find_limit(reading, rules.list_gas_limits(work_order))
+    if limit is None or reading.value <= limit.clearance_limit:
+        return
+    evidence = find_clearance_reading(work_order, reading.point_id, limit, work_order.cleared_at)
+    if evidence is None or reading.taken_at >= evidence.taken_at:
+        withdraw_clearance(work_order)
+
+
+def review_deleted_reading(*, work_order: WorkOrder, reading: Reading) -> None:
+    """Withdraw the clearance if it could not have been issued without `reading`."""
+    cleared_at = work_order.cleared_at
+    if cleared_at is None or reading.taken_at > cleared_at + rules.MAX_CLOCK_SKEW:
+        return
+    limit = rules.find_limit(reading, rules.list_gas_limits(work_order))
+    if limit and not find_clearance_reading(work_order, reading.point_id, limit, cleared_at):
+        withdraw_clearance(work_order)
+
+
+def find_clearance_reading(
+    work_order: WorkOrder, point_id: UUID, limit: Fumigant, cleared_at: datetime
+) -> Reading | None:
+    """Return the point's latest reading as of `cleared_at`, if it qualifies."""
+    readings = [
+        reading
+        for reading in work_order.readings
+        if reading.point_id == point_id
+        and reading.taken_at <= cleared_at + rules.MAX_CLOCK_SKEW
+        and rules.is_comparable(reading, limit)
+    ]
+    check = rules.evaluate_point(
+        point_id,
+        limit,
+        readings,
+        aeration_started_at=work_order.aeration_started_at,
+        now=cleared_at,
+    )
+    return None if check.reason else check.reading
+
+
+async def check_readings_deletable(
+    context: RequestContext, *, work_order: WorkOrder, readings: Sequence[Reading]
+) -> None:
+    limits = rules.list_gas_limits(work_order)
+    has_high_reading = any(rules.is_above_limit(reading, limits) for reading in readings)
+    if has_high_reading and await find_last_aeration_time(context, work_order):
+        raise ConflictError(
+            "A reading above the clearance limit cannot be deleted once aeration has begun",
+            code="locked_by_aeration",
+        )
+
+
+async def check_application_deletable(
+    context: RequestContext, *, work_order: WorkOrder, application: ProductApplication
+) -> None:
+    aeration_time = await find_last_aeration_time(context, work_order)
+    if aeration_time and application.applied_at <= aeration_time:
+        raise ConflictError(
+            f"The application with id={application.id} cannot be deleted once aeration has begun",
+            code="locked_by_aeration",
+        )
+
+
+async def find_last_aeration_time(
+    context: RequestContext, work_order: WorkOrder
+) -> datetime | None:
+    """Another application resets aeration_started_at, which must not unlock earlier records."""
+    if work_order.aeration_started_at:
+        return work_order.aeration_started_at
+    is_applied = or_(
+        MutationLogEntry.status_code == HTTPStatus.OK.value,
+        MutationLogEntry.late_record_state == LateRecordState.ADDED,
+    )
+    times = await context.session.scalars(
+        select(func.max(MutationLogEntry.edited_at)).where(
+            MutationLogEntry.work_order_id == work_order.id,
+            MutationLogEntry.type == "aeration.start",
+            is_applied,
+        )
+    )
+    return times.one()

@@ -1,0 +1,10 @@
+from unicodedata import normalize
+
+
+def normalize_symbol(symbol: str) -> str:
+    """Return a quantity or unit without case, spaces, subscripts or superscripts: PH₃ is ph3."""
+    return "".join(normalize("NFKC", symbol).lower().split())
+
+
+def is_same_symbol(first: str, second: str) -> bool:
+    return normalize_symbol(first) == normalize_symbol(second)
