@@ -14,6 +14,7 @@ from app.error_handlers import register_error_handlers
 from app.routes import ROUTERS
 from app.schemas import ErrorBody
 from app.settings import AdapterSettings, Settings
+from app.updates.listener import run_listener
 
 GZIP_LEVEL = 4
 
@@ -23,7 +24,9 @@ async def lifespan(app: FastAPI) -> AsyncIterator[None]:
     engine = create_database_engine(app.state.settings)
     app.state.engine = engine
     app.state.session_factory = create_session_factory(engine)
-    yield
+    async with run_listener(app.state.settings.database_url) as subscription_registry:
+        app.state.subscription_registry = subscription_registry
+        yield
     await engine.dispose()
 
 
@@ -54,12 +57,13 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     return app
 
 
+def create_production_services(settings: AdapterSettings) -> Services:
+    return Services(
+        job_queue=CeleryJobQueue(settings.redis_url),
+        media_storage=DiskMediaStorage(settings.media_directory),
+    )
+
+
 def create_production_app() -> FastAPI:
     """The factory for `uvicorn --factory app.main:create_production_app`."""
-    settings = Settings()
-    adapter_settings = AdapterSettings()
-    services = Services(
-        job_queue=CeleryJobQueue(adapter_settings.redis_url),
-        media_storage=DiskMediaStorage(adapter_settings.media_directory),
-    )
-    return create_app(settings, services)
+    return create_app(Settings(), create_production_services(AdapterSettings()))

@@ -21,6 +21,7 @@ from app.sync.router import router as sync_router
 from app.treatment_profiles.router import router as treatment_profiles_router
 from app.treatment_runs.router import router as treatment_runs_router
 from app.treatment_types.router import router as treatment_types_router
+from app.updates.router import router as updates_router
 from app.users.router import router as users_router
 from app.work_orders.router import router as work_orders_router
 
@@ -48,6 +49,7 @@ ROUTERS = [
     treatment_profiles_router,
     treatment_runs_router,
     treatment_types_router,
+    updates_router,
     users_router,
     work_orders_router,
 ]

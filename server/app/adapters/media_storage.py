@@ -1,11 +1,19 @@
 import asyncio
 import os
+from collections.abc import AsyncIterator
+from contextlib import suppress
+from datetime import datetime
+from itertools import islice
 from pathlib import Path
 from typing import Protocol
 from uuid import uuid4
 
 import aiofiles
 import aiofiles.os
+
+KEY_BATCH_SIZE = 1000
+# Keys are <work order id>/<file name>. Other files in the directory are never listed.
+KEY_GLOB = "????????-????-????-????-????????????/*"
 
 
 class MediaStorage(Protocol):
@@ -15,6 +23,11 @@ class MediaStorage(Protocol):
         """Store `content` atomically and durably."""
 
     async def read_file(self, key: str) -> bytes: ...
+
+    def list_key_batches(self) -> AsyncIterator[list[str]]: ...
+
+    async def delete_file(self, key: str, *, written_before: datetime) -> None:
+        """Delete the file if it exists and its last write precedes `written_before`."""
 
 
 class DiskMediaStorage:
@@ -38,6 +51,21 @@ class DiskMediaStorage:
     async def read_file(self, key: str) -> bytes:
         async with aiofiles.open(self.directory / key, "rb") as file:
             return await file.read()
+
+    async def list_key_batches(self) -> AsyncIterator[list[str]]:
+        paths = self.directory.glob(KEY_GLOB)
+        while batch := await asyncio.to_thread(lambda: list(islice(paths, KEY_BATCH_SIZE))):
+            yield [path.relative_to(self.directory).as_posix() for path in batch]
+
+    async def delete_file(self, key: str, *, written_before: datetime) -> None:
+        await asyncio.to_thread(delete_if_older, self.directory / key, written_before)
+
+
+def delete_if_older(path: Path, cutoff: datetime) -> None:
+    # A listed temporary file can have been renamed since.
+    with suppress(FileNotFoundError):
+        if path.stat().st_mtime < cutoff.timestamp():
+            path.unlink()
 
 
 def flush_to_disk(path: Path) -> None:

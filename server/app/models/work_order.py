@@ -54,6 +54,28 @@ class WorkOrder(BranchRecord, Patchable):
         Index(None, "license_id", "status", "scheduled_at", "id"),
         Index(None, "series_id", "scheduled_at", postgresql_where=text("series_id IS NOT NULL")),
         Index(
+            "ix_work_orders_open",
+            "branch_id",
+            "scheduled_at",
+            "id",
+            postgresql_where=text("status IN ('pending', 'in_progress')"),
+        ),
+        Index(
+            "ix_work_orders_under_gas",
+            "branch_id",
+            "scheduled_at",
+            "id",
+            postgresql_where=text("under_gas_since IS NOT NULL"),
+        ),
+        Index(
+            "ix_work_orders_unreviewed",
+            "branch_id",
+            "completed_at",
+            "id",
+            postgresql_where=text("completed_at IS NOT NULL AND reviewed_at IS NULL"),
+        ),
+        Index(None, "branch_id", "completed_at"),
+        Index(
             None,
             "search_text",
             postgresql_using="gin",

@@ -7,9 +7,10 @@ from uuid import UUID
 
 from sqlalchemy import select
 
+from app.branches.service import lock_branch
 from app.context import RequestContext
 from app.errors import ApiError
-from app.models import Branch, LateRecordState, MutationLogEntry
+from app.models import LateRecordState, MutationLogEntry
 from app.mutations.access import LATE_RECORD_CODES, check_mutation_access
 from app.mutations.base import BranchMutation, FieldMutation, Mutation, OrderMutation
 from app.mutations.schemas import MutationResult
@@ -25,12 +26,7 @@ async def commit_branch_mutations(
     context: RequestContext, mutations: Sequence[BranchMutation]
 ) -> list[MutationResult]:
     """Apply `mutations` in one transaction under the branch's row lock."""
-    # FOR NO KEY UPDATE does not block the foreign key checks of concurrent field work.
-    await context.session.execute(
-        select(Branch.id)
-        .where(Branch.id == context.caller.branch_id)
-        .with_for_update(key_share=True)
-    )
+    await lock_branch(context)
 
     async def apply_mutation(mutation: BranchMutation) -> None:
         await notify_change(context, technician_ids=await mutation.apply(context))

@@ -1,9 +1,21 @@
 """Which work orders need a coordinator. The overview and the work order list share these."""
 
 from datetime import datetime, time
-from typing import assert_never
+from typing import Any, assert_never
 
-from sqlalchemy import ColumnElement, Date, Text, any_, bindparam, cast, exists, func, select
+from sqlalchemy import (
+    ColumnElement,
+    Date,
+    Text,
+    and_,
+    any_,
+    bindparam,
+    cast,
+    exists,
+    func,
+    literal_column,
+    select,
+)
 
 from app.context import RequestContext
 from app.late_records.queries import IS_OPEN_LATE_RECORD
@@ -74,8 +86,8 @@ def build_fumigant_condition(context: RequestContext) -> ColumnElement[bool]:
     fumigant_ids = select(cast(Product.id, Text)).where(
         Product.branch_id == context.caller.branch_id, Product.fumigant.is_not(None)
     )
-    is_fumigant = MutationLogEntry.payload["productId"].as_string().in_(fumigant_ids)
-    return (MutationLogEntry.type == "productApplication.create") & is_fumigant
+    product_id = MutationLogEntry.payload["productId"].as_string()
+    return and_(MutationLogEntry.type == "productApplication.create", product_id.in_(fumigant_ids))
 
 
 def build_high_reading_condition() -> ColumnElement[bool]:
@@ -83,7 +95,13 @@ def build_high_reading_condition() -> ColumnElement[bool]:
     fumigant = ProductApplication.product["fumigant"]
     return (MutationLogEntry.type == "reading.create") & exists().where(
         ProductApplication.work_order_id == MutationLogEntry.work_order_id,
-        reading["quantity"] == fumigant["gas"],
-        reading["unit"] == fumigant["unit"],
+        normalize_json_symbol(reading["quantity"]) == normalize_json_symbol(fumigant["gas"]),
+        normalize_json_symbol(reading["unit"]) == normalize_json_symbol(fumigant["unit"]),
         reading["value"] > fumigant["clearanceLimit"],
     )
+
+
+def normalize_json_symbol(symbol: ColumnElement[Any]) -> ColumnElement[str]:
+    """The SQL equivalent of readings.symbols.normalize_symbol."""
+    normalized = func.normalize(symbol.as_string(), literal_column("NFKC"))
+    return func.regexp_replace(func.lower(normalized), r"\s", "", "g")

@@ -22,6 +22,11 @@ def get_thumbnail_key(storage_key: str) -> str:
     return storage_key.removesuffix(".jpg") + ".thumbnail.jpg"
 
 
+def get_storage_key(file_key: str) -> str:
+    """Return the storage key of the photo that has `file_key` as its content or thumbnail."""
+    return file_key.replace(".thumbnail.jpg", ".jpg")
+
+
 async def store_upload(
     context: RequestContext, *, upload: PhotoUpload, media_storage: MediaStorage
 ) -> StoredPhoto:

@@ -9,6 +9,7 @@ from app.models import License, SiteData, TreatmentType, User, WorkOrder, WorkOr
 from app.mutations.patches import apply_edits, select_newer_edits
 from app.series.copying import assign_inherited_records
 from app.series.visits import list_open_visits
+from app.supervision.problems import clear_problem
 from app.work_orders import schemas
 from app.work_orders.schemas import WorkOrderCreate, WorkOrderPatch, WorkOrderReceipt
 from app.work_orders.search import update_search_text
@@ -82,7 +83,8 @@ async def update_work_order(
         }
         license = await get_assignable_license(context, **assignment)
 
-    if license.holder_id != work_order.assignee_id:
+    is_reassigned = license.holder_id != work_order.assignee_id
+    if is_reassigned:
         former_ids = {*work_order.former_assignee_ids, work_order.assignee_id}
         work_order.former_assignee_ids = sorted(former_ids)
     initial_scheduled_at = work_order.scheduled_at
@@ -93,8 +95,11 @@ async def update_work_order(
     update_search_text(work_order)
     assign_inherited_records(work_order)
 
+    is_rescheduled = work_order.scheduled_at != initial_scheduled_at
+    if is_reassigned or is_rescheduled:
+        clear_problem(work_order)
     is_interval_changed = work_order.repeat_interval != initial_interval
-    if is_interval_changed or work_order.scheduled_at != initial_scheduled_at:
+    if is_interval_changed or is_rescheduled:
         work_order.repeat_anchor_at = work_order.scheduled_at
     if is_interval_changed and work_order.status == WorkOrderStatus.COMPLETED:
         await propagate_repeat_interval(context, work_order=work_order)

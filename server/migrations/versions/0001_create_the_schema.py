@@ -384,6 +384,12 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_work_orders_branch_id"), "work_orders", ["branch_id"], unique=False)
     op.create_index(
+        op.f("ix_work_orders_branch_id_completed_at"),
+        "work_orders",
+        ["branch_id", "completed_at"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_work_orders_branch_id_scheduled_at_id"),
         "work_orders",
         ["branch_id", "scheduled_at", "id"],
@@ -402,6 +408,13 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        "ix_work_orders_open",
+        "work_orders",
+        ["branch_id", "scheduled_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status IN ('pending', 'in_progress')"),
+    )
+    op.create_index(
         op.f("ix_work_orders_search_text"),
         "work_orders",
         ["search_text"],
@@ -415,6 +428,20 @@ def upgrade() -> None:
         ["series_id", "scheduled_at"],
         unique=False,
         postgresql_where=sa.text("series_id IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_work_orders_under_gas",
+        "work_orders",
+        ["branch_id", "scheduled_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("under_gas_since IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_work_orders_unreviewed",
+        "work_orders",
+        ["branch_id", "completed_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("completed_at IS NOT NULL AND reviewed_at IS NULL"),
     )
     op.create_table(
         "measurement_points",
@@ -678,6 +705,16 @@ def downgrade() -> None:
     op.drop_table("photos")
     op.drop_table("measurement_points")
     op.drop_index(
+        "ix_work_orders_unreviewed",
+        table_name="work_orders",
+        postgresql_where=sa.text("completed_at IS NOT NULL AND reviewed_at IS NULL"),
+    )
+    op.drop_index(
+        "ix_work_orders_under_gas",
+        table_name="work_orders",
+        postgresql_where=sa.text("under_gas_since IS NOT NULL"),
+    )
+    op.drop_index(
         op.f("ix_work_orders_series_id_scheduled_at"),
         table_name="work_orders",
         postgresql_where=sa.text("series_id IS NOT NULL"),
@@ -689,10 +726,16 @@ def downgrade() -> None:
         postgresql_ops={"search_text": "gin_trgm_ops"},
     )
     op.drop_index(
+        "ix_work_orders_open",
+        table_name="work_orders",
+        postgresql_where=sa.text("status IN ('pending', 'in_progress')"),
+    )
+    op.drop_index(
         op.f("ix_work_orders_license_id_status_scheduled_at_id"), table_name="work_orders"
     )
     op.drop_index(op.f("ix_work_orders_branch_id_status_scheduled_at_id"), table_name="work_orders")
     op.drop_index(op.f("ix_work_orders_branch_id_scheduled_at_id"), table_name="work_orders")
+    op.drop_index(op.f("ix_work_orders_branch_id_completed_at"), table_name="work_orders")
     op.drop_index(op.f("ix_work_orders_branch_id"), table_name="work_orders")
     op.drop_index(
         op.f("ix_work_orders_assignee_id_status_scheduled_at_id"), table_name="work_orders"
