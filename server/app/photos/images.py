@@ -1,7 +1,8 @@
+import struct
 from dataclasses import dataclass
 from io import BytesIO
 
-from PIL import Image, ImageOps, UnidentifiedImageError
+from PIL import ExifTags, Image, UnidentifiedImageError
 
 from app.errors import InvalidFieldError
 from app.limits import MAX_PHOTO_PIXELS
@@ -10,6 +11,16 @@ ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
 MAX_IMAGE_SIDE_PX = 2048
 MAX_THUMBNAIL_SIDE_PX = 400
 JPEG_QUALITY = 85
+
+TRANSPOSITIONS_BY_ORIENTATION = {
+    2: Image.Transpose.FLIP_LEFT_RIGHT,
+    3: Image.Transpose.ROTATE_180,
+    4: Image.Transpose.FLIP_TOP_BOTTOM,
+    5: Image.Transpose.TRANSPOSE,
+    6: Image.Transpose.ROTATE_270,
+    7: Image.Transpose.TRANSVERSE,
+    8: Image.Transpose.ROTATE_90,
+}
 
 
 @dataclass(frozen=True)
@@ -33,8 +44,7 @@ def decode_image(content: bytes) -> Image.Image:
         image = Image.open(BytesIO(content), formats=ACCEPTED_FORMATS)
         if image.width * image.height > MAX_PHOTO_PIXELS:
             raise Image.DecompressionBombError
-        image.thumbnail((MAX_IMAGE_SIDE_PX, MAX_IMAGE_SIDE_PX), reducing_gap=1)
-        return convert_to_rgb(ImageOps.exif_transpose(image))
+        return convert_to_rgb(apply_orientation(scale_down_image(image)))
     except Image.DecompressionBombError as error:
         message = f"file exceeds {MAX_PHOTO_PIXELS} pixels"
         raise InvalidFieldError(message, field="file", code="too_many_pixels") from error
@@ -44,6 +54,28 @@ def decode_image(content: bytes) -> Image.Image:
     except (OSError, SyntaxError, ValueError) as error:
         message = "file is a truncated or corrupt image"
         raise InvalidFieldError(message, field="file", code="corrupt_image") from error
+
+
+def scale_down_image(image: Image.Image) -> Image.Image:
+    if image.mode == "I;16":
+        # convert() alone clips 16-bit values to white instead of scaling them.
+        image = image.point(lambda value: value / 256).convert("L")
+    elif image.mode in {"1", "P"}:
+        # Pillow resizes these modes by nearest neighbor, which drops a floor plan's thin lines.
+        image = image.convert("RGBA")
+    image.thumbnail((MAX_IMAGE_SIDE_PX, MAX_IMAGE_SIDE_PX), reducing_gap=1)
+    image.load()
+    return image
+
+
+def apply_orientation(image: Image.Image) -> Image.Image:
+    """Unlike ImageOps.exif_transpose, accept an image whose EXIF block is malformed."""
+    try:
+        orientation = image.getexif().get(ExifTags.Base.Orientation, 1)
+    except (SyntaxError, struct.error):
+        return image
+    transposition = TRANSPOSITIONS_BY_ORIENTATION.get(orientation)
+    return image if transposition is None else image.transpose(transposition)
 
 
 def convert_to_rgb(image: Image.Image) -> Image.Image:

@@ -1,3 +1,4 @@
+import logging
 from hashlib import sha256
 from uuid import UUID
 
@@ -16,6 +17,8 @@ from app.work_orders.visibility import (
     get_known_work_order,
     get_visible_work_order,
 )
+
+logger = logging.getLogger(__name__)
 
 
 def get_thumbnail_key(storage_key: str) -> str:
@@ -46,6 +49,7 @@ async def store_upload(
         await media_storage.write_file(storage_key, image.content)
         await media_storage.write_file(get_thumbnail_key(storage_key), image.thumbnail)
     except OSError as error:
+        logger.error("Media storage refused storage_key=%s: %s", storage_key, error)
         message = f"Media storage refused the write: {error.strerror}"
         raise UnavailableError(message, code="media_storage_unavailable") from error
     return StoredPhoto(
