@@ -1,7 +1,7 @@
 from collections.abc import AsyncIterator
 from typing import Annotated, cast
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.requests import HTTPConnection
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -10,6 +10,8 @@ from app.auth.sessions import authenticate_token
 from app.context import RequestContext, Services, require_coordinator
 from app.errors import UnauthorizedError
 from app.settings import Settings
+
+bearer_scheme = HTTPBearer(auto_error=False)
 
 
 async def get_services(connection: HTTPConnection) -> Services:
@@ -29,7 +31,7 @@ async def open_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession
 AppServices = Annotated[Services, Depends(get_services)]
 SecretKey = Annotated[str, Depends(get_secret_key)]
 DatabaseSession = Annotated[AsyncSession, Depends(open_session, scope="function")]
-BearerToken = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
+BearerToken = Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)]
 
 
 async def get_request_context(
@@ -47,6 +49,17 @@ async def get_request_context(
 
 
 UserContext = Annotated[RequestContext, Depends(get_request_context)]
+
+
+async def authenticate_request(request: Request) -> None:
+    """Raise UnauthorizedError unless `request` has a valid token. For use outside a route."""
+    async with request.app.state.session_factory() as session:
+        await get_request_context(
+            session,
+            await get_services(request),
+            await get_secret_key(request),
+            await bearer_scheme(request),
+        )
 
 
 async def get_coordinator_context(context: UserContext) -> RequestContext:

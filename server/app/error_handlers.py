@@ -7,7 +7,7 @@ from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from starlette.exceptions import HTTPException
 
-from app.errors import ApiError, ContentTooLargeError, InternalError, InvalidInputError
+from app.errors import ApiError, InternalError, InvalidInputError
 from app.schemas import ErrorBody, remove_unstorable_characters
 
 MAX_REPORTED_FIELD_COUNT = 20
@@ -51,8 +51,11 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(request: Request, error: HTTPException) -> JSONResponse:
-        if error.status_code == ContentTooLargeError.status_code:
-            return await handle_api_error(request, ContentTooLargeError(error.detail))
+        if isinstance(error.__cause__, ApiError):
+            return await handle_api_error(request, error.__cause__)
+        if isinstance(error.__cause__, RecursionError):
+            cause = InvalidInputError("The JSON body is nested too deeply", code="nesting_too_deep")
+            return await handle_api_error(request, cause)
         body = ErrorBody(code=HTTPStatus(error.status_code).name.lower(), message=error.detail)
         return build_error_response(request, error.status_code, body)
 
