@@ -1,6 +1,6 @@
 from dataclasses import dataclass
 from email.message import EmailMessage
-from email.utils import formatdate, make_msgid
+from email.utils import formataddr, formatdate, make_msgid
 
 import aiosmtplib
 
@@ -21,8 +21,9 @@ class SmtpMailer:
         self.settings = settings
 
     async def send_mail(self, mail: Mail) -> None:
+        sender = self.settings.mail_sender
         message = EmailMessage()
-        message["From"] = self.settings.mail_sender
+        message["From"] = formataddr((sender.name, sender.email))
         message["To"] = mail.recipient
         # A header cannot hold a line break, and a subject can contain user text.
         message["Subject"] = " ".join(mail.subject.split())

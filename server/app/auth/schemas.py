@@ -1,4 +1,5 @@
 from typing import Self
+from unicodedata import normalize
 
 from pydantic import Field, field_validator, model_validator
 
@@ -24,8 +25,8 @@ class SignInRequest(RequestModel):
 
     @field_validator("code")
     @classmethod
-    def remove_separators(cls, code: str | None) -> str | None:
-        return None if code is None else "".join(code.replace("-", " ").split())
+    def normalize_code(cls, code: str | None) -> str | None:
+        return None if code is None else "".join(normalize("NFKC", code).replace("-", " ").split())
 
     @model_validator(mode="after")
     def check_one_method(self) -> Self:

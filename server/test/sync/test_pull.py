@@ -40,3 +40,38 @@ async def test_statement_count_does_not_depend_on_the_work_order_count(
         return len(sql_statements)
 
     assert await count_pull_statements(1) == await count_pull_statements(10)
+
+
+async def test_pages_hold_each_work_order_once(technician_client, create_work_order, monkeypatch):
+    monkeypatch.setattr("app.sync.pull.PULL_PAGE_SIZE", 2)
+    expected_ids = [(await create_work_order())["id"] for _ in range(4)]
+
+    first = await technician_client.pull_changes()
+    known_versions = {snapshot["id"]: snapshot["version"] for snapshot in first["snapshots"]}
+    second = await technician_client.pull_changes(knownVersions=known_versions)
+
+    assert (first["hasMore"], second["hasMore"]) == (True, False)
+    assert sorted(list_snapshot_ids(first) + list_snapshot_ids(second)) == sorted(expected_ids)
+
+
+async def test_requested_completed_work_order_is_returned(technician_client, completed_work_order):
+    pull = await technician_client.pull_changes(requestedWorkOrderIds=[completed_work_order["id"]])
+
+    assert list_snapshot_ids(pull) == [completed_work_order["id"]]
+
+
+async def test_unchanged_reference_data_is_not_sent_again(technician_client):
+    known_hash = (await technician_client.pull_changes())["referenceDataHash"]
+
+    pull = await technician_client.pull_changes(referenceDataHash=known_hash)
+
+    assert pull["referenceData"] is None
+
+
+async def test_new_license_changes_the_reference_data(technician_client, create_license):
+    known_hash = (await technician_client.pull_changes())["referenceDataHash"]
+    license = await create_license()
+
+    pull = await technician_client.pull_changes(referenceDataHash=known_hash)
+
+    assert [item["id"] for item in pull["referenceData"]["licenses"]] == [license["id"]]

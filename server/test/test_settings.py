@@ -1,0 +1,34 @@
+import pytest
+from pydantic import ValidationError
+
+from app.main import create_production_app
+from app.settings import AdapterSettings
+
+SHORT_SECRET_KEY = "s3cr3t-of-only-31-characters-xx"
+
+
+@pytest.fixture(autouse=True)
+def environment(monkeypatch):
+    monkeypatch.setenv("DATABASE_URL", "postgresql:///unused")
+    monkeypatch.delenv("SECRET_KEY", raising=False)
+
+
+def test_server_refuses_a_missing_secret_key():
+    with pytest.raises(ValidationError, match="secret_key"):
+        create_production_app()
+
+
+def test_server_refuses_a_short_secret_key_without_printing_it(monkeypatch):
+    monkeypatch.setenv("SECRET_KEY", SHORT_SECRET_KEY)
+
+    with pytest.raises(ValidationError, match="at least 32") as error_info:
+        create_production_app()
+
+    assert SHORT_SECRET_KEY not in str(error_info.value)
+
+
+def test_server_refuses_a_mail_sender_without_an_address(tmp_path):
+    with pytest.raises(ValidationError, match="mail_sender"):
+        AdapterSettings(
+            media_directory=tmp_path, redis_url="unused", smtp_host="unused", mail_sender="Pestmark"
+        )
