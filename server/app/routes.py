@@ -13,6 +13,7 @@ from app.photos.router import router as photos_router
 from app.plans.router import router as plans_router
 from app.points.router import router as points_router
 from app.product_applications.router import router as product_applications_router
+from app.products.router import router as products_router
 from app.readings.router import router as readings_router
 from app.series.router import router as series_router
 from app.site_data.router import router as site_data_router
@@ -41,6 +42,7 @@ ROUTERS = [
     plans_router,
     points_router,
     product_applications_router,
+    products_router,
     readings_router,
     series_router,
     site_data_router,

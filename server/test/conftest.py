@@ -1,5 +1,6 @@
 pytest_plugins = [
     "test.fixtures.application",
+    "test.fixtures.field_records",
     "test.fixtures.users",
     "test.fixtures.work_orders",
 ]

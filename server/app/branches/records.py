@@ -42,6 +42,8 @@ async def get_referenced_record(
         raise InvalidFieldError(
             f"No {model.__name__} with id={record_id}", field=field, code="unknown_reference"
         )
+    # The identity map holds weak references, so each mutation of a push would load it again.
+    context.session.info.setdefault("referenced_records", set()).add(record)
     return record
 
 

@@ -66,11 +66,17 @@ def withdraw_clearance(work_order: WorkOrder) -> None:
     work_order.under_gas_since = min((item.applied_at for item in applications), default=None)
     work_order.cleared_at = None
     work_order.cleared_by = None
-    # The license holder cannot measure or clear a completed work order, so it is reopened.
-    if work_order.under_gas_since and work_order.status == WorkOrderStatus.COMPLETED:
-        work_order.status = WorkOrderStatus.IN_PROGRESS
-        work_order.completed_at = None
-        work_order.reviewed_at = None
+    reopen_if_under_gas(work_order)
+
+
+def reopen_if_under_gas(work_order: WorkOrder) -> None:
+    """Return a site under gas to its technician, who can clear it only on an order in progress."""
+    if work_order.under_gas_since is None:
+        return
+    work_order.status = WorkOrderStatus.IN_PROGRESS
+    work_order.started_at = work_order.started_at or work_order.under_gas_since
+    work_order.completed_at = None
+    work_order.reviewed_at = None
 
 
 def restart_fumigation(work_order: WorkOrder) -> None:

@@ -1,11 +1,12 @@
 from uuid import UUID, uuid4
 
+from app.clearance.service import reopen_if_under_gas
 from app.context import RequestContext
 from app.errors import ApiError
 from app.late_records.queries import select_late_records
 from app.late_records.replay import replay_entry
 from app.late_records.schemas import LateRecordDecision, RefusedLateRecord, ReplayResult
-from app.models import LateRecordState, MutationLogEntry, User, WorkOrder, WorkOrderStatus
+from app.models import LateRecordState, MutationLogEntry, User, WorkOrder
 from app.mutations.base import Mutation
 from app.mutations.executor import build_log_entry
 from app.schemas import ErrorBody
@@ -59,16 +60,6 @@ async def load_open_entries(
         .order_by(MutationLogEntry.sequence)
     )
     return list(entries)
-
-
-def reopen_if_under_gas(work_order: WorkOrder) -> None:
-    """Return a site under gas to its technician, who can clear it only on an order in progress."""
-    if work_order.under_gas_since is None:
-        return
-    work_order.status = WorkOrderStatus.IN_PROGRESS
-    work_order.started_at = work_order.started_at or work_order.under_gas_since
-    work_order.completed_at = None
-    work_order.reviewed_at = None
 
 
 def log_decision(

@@ -41,6 +41,7 @@ class CreateProductApplication(FieldMutation):
             applied_at=self.get_event_time(body.applied_at, context.now),
             applicator_name=applicator.display_name,
             applicator_license_number=license.number,
+            # Not the caller, who can be a coordinator: erasure finds the name by this id.
             created_by=applicator.id,
         )
         work_order.product_applications.append(application)

@@ -1,8 +1,9 @@
 from typing import Annotated
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from pydantic import Field
 
+from app.branches.schemas import SetupRecordCreate
 from app.mutations.patches import FieldEdit, Patch, PatchableSchema
 from app.readings.schemas import MAX_MEASURED_MAGNITUDE, Quantity, Unit
 from app.schemas import ApiModel, Name, Number, OptionalName, RequestModel
@@ -33,9 +34,7 @@ class Product(ProductDetails, PatchableSchema):
     is_archived: bool
 
 
-class ProductCreate(RequestModel):
-    id: UUID = Field(default_factory=uuid4)
-    name: Name
+class ProductCreate(SetupRecordCreate):
     registration_number: OptionalName
     active_ingredient: Name
     active_ingredient_pct: Percentage
