@@ -10,6 +10,7 @@ from app.models import LateRecordState, MutationLogEntry, User, WorkOrder
 from app.mutations.base import Mutation
 from app.mutations.executor import build_log_entry
 from app.schemas import ErrorBody
+from app.series.visits import refresh_later_visits
 from app.updates.notifications import notify_change
 from app.work_orders.aggregate import lock_work_order, mark_changed
 
@@ -35,7 +36,8 @@ async def add_late_records(
         reopen_if_under_gas(work_order)
         mark_changed(work_order, now=context.now)
         log_decision(context, work_order, "lateRecords.add", record_count=len(result.added_ids))
-        await notify_change(context, technician_ids=[work_order.assignee_id])
+        assignee_ids = await refresh_later_visits(context.session, work_order=work_order)
+        await notify_change(context, technician_ids={work_order.assignee_id, *assignee_ids})
     return result
 
 

@@ -7,6 +7,7 @@ from app.licenses.schemas import LicenseCreate, LicensePatch
 from app.models import License, User
 from app.mutations.base import BranchMutation
 from app.mutations.patches import apply_patch
+from app.users.service import check_not_erased
 
 
 class CreateLicense(BranchMutation):
@@ -17,7 +18,10 @@ class CreateLicense(BranchMutation):
         require_coordinator(context.caller)
         if await is_already_created(context, License, self.payload.id):
             return set()
-        await get_referenced_record(context, User, self.payload.holder_id, field="holderId")
+        holder = await get_referenced_record(
+            context, User, self.payload.holder_id, field="holderId"
+        )
+        check_not_erased(holder)
         context.session.add(License(branch_id=context.caller.branch_id, **dict(self.payload)))
         return {self.payload.holder_id}
 
@@ -30,6 +34,7 @@ class UpdateLicense(BranchMutation):
     async def apply(self, context: RequestContext) -> set[UUID]:
         require_coordinator(context.caller)
         license = await get_branch_record(context, License, self.record_id)
+        check_not_erased(await context.session.get_one(User, license.holder_id))
         apply_patch(license, self.payload, now=context.now)
         return {license.holder_id}
 

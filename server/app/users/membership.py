@@ -10,7 +10,7 @@ from app.context import RequestContext
 from app.errors import ConflictError
 from app.models import User, UserRole
 from app.updates.notifications import notify_change
-from app.users.service import get_user
+from app.users.service import check_not_erased, get_user
 
 
 async def deactivate_user(context: RequestContext, *, user_id: UUID) -> User:
@@ -27,8 +27,7 @@ async def deactivate_user(context: RequestContext, *, user_id: UUID) -> User:
 async def reactivate_user(context: RequestContext, *, user_id: UUID) -> User:
     await lock_branch(context)
     user = await get_user(context, user_id=user_id)
-    if user.erased_at is not None:
-        raise ConflictError(f"The user with id={user_id} was erased", code="user_erased")
+    check_not_erased(user)
     user.is_active = True
     await notify_change(context, technician_ids=[])
     return user
