@@ -1,0 +1,30 @@
+import pytest
+
+from test.support.builders import build_patch
+
+
+@pytest.mark.parametrize(
+    ("field", "value", "expected"),
+    [
+        ("name", " North ", "North"),
+        ("timeZone", "america/new york", "America/New_York"),
+        ("retentionYears", 5, 5),
+    ],
+)
+async def test_setting_is_stored(coordinator_client, field, value, expected):
+    await coordinator_client.patch("/branch", json=build_patch(**{field: value}))
+
+    assert (await coordinator_client.get_json("/branch"))[field] == expected
+
+
+@pytest.mark.parametrize("values", [{"name": ""}, {"timeZone": "Mars"}, {"retentionYears": 0}])
+async def test_invalid_setting_returns_422(coordinator_client, values):
+    response = await coordinator_client.patch("/branch", json=build_patch(**values))
+
+    assert response.status_code == 422
+
+
+async def test_technician_cannot_edit_the_branch(technician_client):
+    response = await technician_client.patch("/branch", json=build_patch(name="North"))
+
+    assert response.status_code == 403

@@ -1,0 +1,143 @@
+import asyncio
+import json
+import os
+import socket
+import sys
+from contextlib import AsyncExitStack
+
+import pytest
+import uvicorn
+from sqlalchemy import text
+from websockets import ConnectionClosed, connect
+
+from app.auth.sessions import SESSION_LIFETIME
+from app.updates.listener import APPLICATION_NAME
+from dev.settings import SERVER_DIRECTORY
+from test.fixtures.application import SECRET_KEY
+
+RECEIVE_TIMEOUT_SECONDS = 60
+CHANGED = {"type": "changed"}
+
+
+async def receive_message(websocket):
+    return json.loads(await asyncio.wait_for(websocket.recv(), RECEIVE_TIMEOUT_SECONDS))
+
+
+async def receive_close_code(websocket):
+    with pytest.raises(ConnectionClosed):
+        await receive_message(websocket)
+    return websocket.close_code
+
+
+def open_websocket(server_socket):
+    url = f"ws://127.0.0.1:{server_socket.getsockname()[1]}/updates"
+    return connect(url, proxy=None, open_timeout=RECEIVE_TIMEOUT_SECONDS)
+
+
+@pytest.fixture
+async def server_socket(app):
+    server = uvicorn.Server(uvicorn.Config(app, lifespan="off", log_config=None))
+    with socket.create_server(("127.0.0.1", 0)) as server_socket:
+        task = asyncio.create_task(server.serve([server_socket]))
+        yield server_socket
+        server.should_exit = True
+        await task
+
+
+@pytest.fixture
+async def second_process_socket(database_url):
+    with socket.create_server(("127.0.0.1", 0)) as server_socket:
+        process = await asyncio.create_subprocess_exec(
+            *[sys.executable, "-m", "test.support.api_process", str(server_socket.fileno())],
+            cwd=SERVER_DIRECTORY,
+            env={**os.environ, "DATABASE_URL": database_url, "SECRET_KEY": SECRET_KEY},
+            pass_fds=[server_socket.fileno()],
+        )
+        yield server_socket
+        process.terminate()
+        await process.wait()
+
+
+@pytest.fixture
+async def subscribe_client(server_socket):
+    async def subscribe_client(client, server_socket=server_socket):
+        websocket = await exit_stack.enter_async_context(open_websocket(server_socket))
+        await websocket.send(json.dumps({"token": client.token}))
+        assert await receive_message(websocket) == {"type": "ready"}
+        return websocket
+
+    async with AsyncExitStack() as exit_stack:
+        yield subscribe_client
+
+
+async def test_new_work_order_reaches_an_assignee_connected_to_another_process(
+    second_process_socket, subscribe_client, technician_client, create_work_order
+):
+    websocket = await subscribe_client(technician_client, second_process_socket)
+
+    await create_work_order()
+
+    assert await receive_message(websocket) == CHANGED
+
+
+@pytest.mark.parametrize("message", ['{"token": "wrong"}', "{}", "not JSON", b"\x00"])
+async def test_invalid_first_message_closes_with_4401(server_socket, message):
+    async with open_websocket(server_socket) as websocket:
+        await websocket.send(message)
+
+        assert await receive_close_code(websocket) == 4401
+
+
+async def test_missing_first_message_closes_with_4408(server_socket, monkeypatch):
+    monkeypatch.setattr("app.updates.router.TOKEN_TIMEOUT_SECONDS", 0)
+
+    async with open_websocket(server_socket) as websocket:
+        assert await receive_close_code(websocket) == 4408
+
+
+async def test_sign_out_closes_with_4401(subscribe_client, technician_client):
+    websocket = await subscribe_client(technician_client)
+
+    await technician_client.post("/auth/sign-out")
+
+    assert await receive_close_code(websocket) == 4401
+
+
+async def test_deactivation_closes_with_4401(
+    subscribe_client, technician_client, coordinator_client
+):
+    websocket = await subscribe_client(technician_client)
+
+    await coordinator_client.post_json(f"/users/{technician_client.user_id}/deactivate")
+
+    assert await receive_close_code(websocket) == 4401
+
+
+async def test_token_expiry_closes_with_4401(subscribe_client, technician_client, clock):
+    clock.advance_time(days=SESSION_LIFETIME.days, milliseconds=-1)
+
+    websocket = await subscribe_client(technician_client)
+
+    assert await receive_close_code(websocket) == 4401
+
+
+async def test_open_websocket_holds_no_pooled_connection(app, subscribe_client, technician_client):
+    await subscribe_client(technician_client)
+
+    assert app.state.engine.pool.checkedout() == 0
+
+
+async def test_listener_signals_every_client_after_reconnecting(
+    subscribe_client, technician_client, session
+):
+    websocket = await subscribe_client(technician_client)
+
+    await session.execute(
+        text(
+            "SELECT pg_terminate_backend(pid) FROM pg_stat_activity "
+            "WHERE datname = current_database() AND application_name = :name"
+        ),
+        {"name": APPLICATION_NAME},
+    )
+
+    assert await receive_message(websocket) == CHANGED
