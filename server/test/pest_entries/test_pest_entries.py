@@ -33,3 +33,12 @@ async def test_delete_removes_the_entry(order_client, point_id):
     await order_client.delete_record("pest-entries", entry_id)
 
     assert (await order_client.get_snapshot())["pestEntries"] == []
+
+
+async def test_entry_past_the_limit_is_refused(order_client, point_id, monkeypatch):
+    monkeypatch.setattr("app.pest_entries.mutations.MAX_PEST_ENTRY_COUNT", 1)
+    await order_client.create_record("pest-entries", pointId=point_id)
+
+    response = await order_client.post_record("pest-entries", pointId=point_id)
+
+    assert response.json()["code"] == "too_many_pest_entries"

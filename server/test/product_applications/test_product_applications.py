@@ -84,3 +84,12 @@ async def test_deleting_the_only_fumigant_before_aeration_ends_under_gas(
     await order_client.delete_record("product-applications", application_id)
 
     assert (await order_client.get_snapshot())["underGasSince"] is None
+
+
+async def test_application_past_the_limit_is_refused(order_client, fumigant_id, monkeypatch):
+    monkeypatch.setattr("app.product_applications.mutations.MAX_PRODUCT_APPLICATION_COUNT", 1)
+    await order_client.create_record("product-applications", productId=fumigant_id)
+
+    response = await order_client.post_record("product-applications", productId=fumigant_id)
+
+    assert response.json()["code"] == "too_many_product_applications"

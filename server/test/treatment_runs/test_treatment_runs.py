@@ -82,3 +82,12 @@ async def test_end_with_an_older_timestamp_still_ends_the_run(order_client, run_
 
     run = await get_run(order_client)
     assert (run["state"], run["endedAt"]) == ("finished", run["startedAt"])
+
+
+async def test_run_past_the_limit_is_refused(order_client, run_fields, monkeypatch):
+    monkeypatch.setattr("app.treatment_runs.mutations.MAX_TREATMENT_RUN_COUNT", 1)
+    await order_client.create_record("treatment-runs", **run_fields)
+
+    response = await order_client.post_record("treatment-runs", **run_fields)
+
+    assert response.json()["code"] == "too_many_treatment_runs"
