@@ -6,7 +6,9 @@ from app.database import create_database_engine
 from app.models import Branch
 from app.settings import Settings
 from dev.demo.branch import create_demo_branch
+from dev.demo.equipment import add_devices, build_products
 from dev.demo.orders import PENDING_ORDERS, add_order
+from dev.demo.treatments import add_active_fumigation, add_cleared_fumigation, add_heat_treatment
 
 
 async def seed_empty_database(settings: Settings, services: Services) -> None:
@@ -21,5 +23,10 @@ async def seed_empty_database(settings: Settings, services: Services) -> None:
 
 async def add_demo_data(session: AsyncSession, services: Services) -> None:
     branch = await create_demo_branch(session, services.media_storage, services.get_time())
+    session.add_all(build_products(branch.coordinator.branch_id))
+    await add_devices(branch)
+    await add_cleared_fumigation(branch)
+    await add_heat_treatment(branch)
+    await add_active_fumigation(branch)
     for order in PENDING_ORDERS:
         await add_order(branch, order)
