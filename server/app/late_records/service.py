@@ -20,6 +20,7 @@ async def add_late_records(
 ) -> ReplayResult:
     """Replay the open entries in their order of arrival. Those that a rule refuses stay open."""
     work_order = await lock_work_order(context, work_order_id=work_order_id)
+    initial_status = work_order.status
     result = ReplayResult(added_ids=[], refused=[])
     for entry in await load_open_entries(context, work_order, entry_ids):
         author = await context.session.get_one(User, entry.user_id)
@@ -36,7 +37,9 @@ async def add_late_records(
         reopen_if_under_gas(work_order)
         mark_changed(work_order, now=context.now)
         log_decision(context, work_order, "lateRecords.add", record_count=len(result.added_ids))
-        assignee_ids = await refresh_later_visits(context.session, work_order=work_order)
+        assignee_ids = await refresh_later_visits(
+            context.session, work_order=work_order, initial_status=initial_status
+        )
         await notify_change(context, technician_ids={work_order.assignee_id, *assignee_ids})
     return result
 

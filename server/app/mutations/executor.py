@@ -42,6 +42,7 @@ async def commit_order_mutations(
     """Apply `mutations`, all of one work order, in one transaction under its row lock."""
     work_order = await lock_work_order(context, work_order_id=mutations[0].work_order_id)
     initial_version = work_order.version
+    initial_status = work_order.status
     initial_assignee_id = work_order.assignee_id
 
     async def apply_mutation(mutation: OrderMutation) -> None:
@@ -52,7 +53,9 @@ async def commit_order_mutations(
     results = await execute_new_mutations(context, mutations, apply_mutation)
     assignee_ids: set[UUID] = set()
     if work_order.version != initial_version:
-        assignee_ids = await refresh_later_visits(context.session, work_order=work_order)
+        assignee_ids = await refresh_later_visits(
+            context.session, work_order=work_order, initial_status=initial_status
+        )
         assignee_ids |= {initial_assignee_id, work_order.assignee_id}
     # Coordinators are notified of rejections too, which can be late field records.
     await notify_change(context, technician_ids=assignee_ids)

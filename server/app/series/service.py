@@ -1,4 +1,4 @@
-from uuid import uuid4
+from uuid import uuid5
 
 from app.context import RequestContext
 from app.errors import ConflictError
@@ -43,6 +43,10 @@ async def schedule_recurring_visit(context: RequestContext, *, work_order: WorkO
     """Continue the series of a just completed `work_order`, unless another open visit does."""
     if work_order.repeat_interval is None:
         return
+    # A reopened work order is completed again. A derived id finds the visit of the first time.
+    visit_id = uuid5(work_order.id, "recurring visit")
+    if await context.session.get(WorkOrder, visit_id):
+        return
     open_visits = await list_open_visits(context.session, work_order=work_order)
     if any(visit.repeat_interval for visit in open_visits):
         return
@@ -63,7 +67,7 @@ async def schedule_recurring_visit(context: RequestContext, *, work_order: WorkO
         # The assignment is not validated: an invalid one is listed under "Needs attention".
         visit = build_next_visit(
             work_order,
-            id=uuid4(),
+            id=visit_id,
             scheduled_at=scheduled_at,
             assignee_id=work_order.assignee_id,
             license_id=work_order.license_id,

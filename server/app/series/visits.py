@@ -35,16 +35,24 @@ async def list_open_visits(session: AsyncSession, *, work_order: WorkOrder) -> l
     return list(visits)
 
 
-async def refresh_later_visits(session: AsyncSession, *, work_order: WorkOrder) -> set[UUID]:
+async def refresh_later_visits(
+    session: AsyncSession, *, work_order: WorkOrder, initial_status: WorkOrderStatus
+) -> set[UUID]:
     """Give a new version to the visits whose snapshots can hold the findings of `work_order`.
 
-    Return the ids of their assignees.
+    `initial_status` is its status before the change. Return the ids of those visits' assignees.
     """
-    if work_order.series_id is None or work_order.status != WorkOrderStatus.COMPLETED:
+    statuses = (initial_status, work_order.status)
+    if work_order.series_id is None or WorkOrderStatus.COMPLETED not in statuses:
         return set()
+    if work_order.status == WorkOrderStatus.COMPLETED:
+        condition = (EarlierVisit.id == work_order.id) & build_earlier_visit_condition()
+    else:
+        # A reopened visit has lost the completed_at that gave its position in the series.
+        condition = (WorkOrder.series_id == work_order.series_id) & (WorkOrder.id != work_order.id)
     assignee_ids = await session.scalars(
         update(WorkOrder)
-        .where(EarlierVisit.id == work_order.id, build_earlier_visit_condition())
+        .where(condition)
         .values(version=generate_version())
         .returning(WorkOrder.assignee_id)
         .execution_options(synchronize_session="fetch")
