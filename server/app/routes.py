@@ -3,6 +3,7 @@ from app.branches.router import router as branches_router
 from app.clearance.router import router as clearance_router
 from app.deletion_requests.router import router as deletion_requests_router
 from app.devices.router import router as devices_router
+from app.exports.router import router as exports_router
 from app.health import router as health_router
 from app.history.router import router as history_router
 from app.late_records.router import router as late_records_router
@@ -15,6 +16,7 @@ from app.points.router import router as points_router
 from app.product_applications.router import router as product_applications_router
 from app.products.router import router as products_router
 from app.readings.router import router as readings_router
+from app.reports.router import router as reports_router
 from app.series.router import router as series_router
 from app.site_data.router import router as site_data_router
 from app.supervision.router import router as supervision_router
@@ -32,6 +34,7 @@ ROUTERS = [
     clearance_router,
     deletion_requests_router,
     devices_router,
+    exports_router,
     health_router,
     history_router,
     late_records_router,
@@ -44,6 +47,7 @@ ROUTERS = [
     product_applications_router,
     products_router,
     readings_router,
+    reports_router,
     series_router,
     site_data_router,
     supervision_router,

@@ -1,9 +1,10 @@
-"""Loads a work order for writing."""
+"""Loads a work order with all its records."""
 
 from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased, joinedload, selectinload
 
 from app.context import RequestContext
@@ -45,7 +46,12 @@ async def lock_work_order(context: RequestContext, *, work_order_id: UUID) -> Wo
         raise NotFoundError(f"No work order with id={work_order_id}")
 
     # A separate statement: rows joined to the locking one would predate the wait for the lock.
-    work_orders = await context.session.scalars(
+    return await load_work_order(context.session, work_order_id=work_order_id)
+
+
+async def load_work_order(session: AsyncSession, *, work_order_id: UUID) -> WorkOrder:
+    """Load the work order and all its records. The caller must have checked the access."""
+    work_orders = await session.scalars(
         select(WorkOrder)
         .where(WorkOrder.id == work_order_id)
         .options(*LOAD_OPTIONS)

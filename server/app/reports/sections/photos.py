@@ -1,0 +1,54 @@
+from reportlab.platypus import Flowable, Spacer
+
+from app.models import Photo
+from app.reports import theme
+from app.reports.blocks import build_grid, build_heading, calculate_cell_width
+from app.reports.data import ReportData
+from app.reports.images import draw_photo
+from app.reports.text import CENTER, build_paragraph, draw_text
+
+ASPECT_RATIO = 4 / 3
+# More photos than this are printed smaller, in three columns.
+MAX_TWO_COLUMN_PHOTO_COUNT = 4
+MAX_CAPTION_HEIGHT = 90
+
+
+class PhotoFigure(Flowable):
+    def __init__(self, content: bytes | None, width: float) -> None:
+        super().__init__()
+        self.content = content
+        self.width = width
+        self.height = width / ASPECT_RATIO
+
+    def draw(self) -> None:
+        frame = self.canv.beginPath()
+        frame.roundRect(0, 0, self.width, self.height, theme.CORNER_RADIUS)
+        self.canv.setFillColor(theme.BACKGROUND)
+        self.canv.clipPath(frame, stroke=0, fill=1)
+        if self.content is None:
+            x, y = self.width / 2, self.height / 2
+            draw_text(self.canv, x, y, "Photo not available", theme.LABEL, CENTER)
+        else:
+            draw_photo(self.canv, self.content, self.width, self.height)
+
+
+def build_photos_section(data: ReportData) -> list[Flowable]:
+    photos = [photo for photo in data.work_order.photos if not photo.is_inherited]
+    if not photos:
+        return []
+    photos.sort(key=lambda photo: photo.taken_at)
+    column_count = 2 if len(photos) <= MAX_TWO_COLUMN_PHOTO_COUNT else 3
+    width = calculate_cell_width(column_count)
+    return [
+        *build_heading("Photos", content_height=width / ASPECT_RATIO + MAX_CAPTION_HEIGHT),
+        build_grid([build_cell(data, photo, width) for photo in photos], column_count),
+    ]
+
+
+def build_cell(data: ReportData, photo: Photo, width: float) -> list[Flowable]:
+    return [
+        PhotoFigure(data.photo_contents.get(photo.id), width),
+        Spacer(0, 4),
+        build_paragraph(photo.caption, theme.CELL),
+        build_paragraph(data.format_instant(photo.taken_at), theme.LABEL),
+    ]

@@ -1,0 +1,61 @@
+from reportlab.platypus import Flowable
+
+from app.models import ProductApplication, SiteData
+from app.products.schemas import ProductDetails
+from app.reports import theme
+from app.reports.blocks import build_heading
+from app.reports.data import ReportData
+from app.reports.formatting import format_measurement, join_parts
+from app.reports.table import Cell, Column, build_table
+
+COLUMNS = (
+    Column("Product", 25),
+    Column("Registration", 17),
+    Column("Amount", 14),
+    Column("Application", 24),
+    Column("Applied", 20),
+)
+DOSE_SIGNIFICANT_DIGITS = 3
+# Each value is a thousandth of its key.
+SMALLER_UNITS = {"kg": "g", "l": "mL"}
+
+
+def build_products_section(data: ReportData) -> list[Flowable]:
+    applications = sorted(data.work_order.product_applications, key=lambda item: item.applied_at)
+    if not applications:
+        return []
+    rows = [build_row(data, application) for application in applications]
+    return [*build_heading("Products applied"), build_table(COLUMNS, rows)]
+
+
+def build_row(data: ReportData, application: ProductApplication) -> list[Cell]:
+    product = ProductDetails.model_validate(application.product)
+    concentration = format_measurement(product.active_ingredient_pct, "%")
+    target_pest = application.target_pest and f"Target: {application.target_pest}"
+    return [
+        Cell(product.name, f"{product.active_ingredient} {concentration}", theme.BOLD_CELL),
+        Cell(product.registration_number, application.lot and f"Lot {application.lot}"),
+        Cell(
+            format_measurement(application.amount, application.unit),
+            format_dose(application, data.work_order.site_data),
+        ),
+        Cell(join_parts(application.method, application.treated_site), target_pest),
+        Cell(
+            data.format_instant(application.applied_at),
+            join_parts(application.applicator_name, application.applicator_license_number),
+        ),
+    ]
+
+
+def format_dose(application: ProductApplication, site_data: SiteData) -> str:
+    """Divide a fumigant by the volume and any other product by the area, if that size is known."""
+    is_by_volume = site_data.volume_m3 and (
+        application.product["fumigant"] or not site_data.area_m2
+    )
+    size, size_unit = (site_data.volume_m3, "m³") if is_by_volume else (site_data.area_m2, "m²")
+    if not size:
+        return ""
+    dose, unit = application.amount / size, application.unit
+    if dose < 1 and unit.lower() in SMALLER_UNITS:
+        dose, unit = dose * 1000, SMALLER_UNITS[unit.lower()]
+    return format_measurement(dose, f"{unit}/{size_unit}", DOSE_SIGNIFICANT_DIGITS)
