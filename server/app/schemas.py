@@ -20,14 +20,18 @@ from app import limits
 
 ItemT = TypeVar("ItemT")
 
-# PostgreSQL text cannot hold NUL, and UTF-8 cannot encode an unpaired surrogate.
-UNSTORABLE_CHARACTERS = re.compile("[\x00\ud800-\udfff]")
+# PostgreSQL text cannot hold NUL, and UTF-8 cannot encode an unpaired surrogate. The other control
+# characters take 6 bytes each in JSON, which would let a snapshot outgrow the phone's storage.
+UNSTORABLE_CHARACTERS = re.compile("[\x00-\x08\x0e-\x1f\ud800-\udfff]")
 MIN_INSTANT = datetime(1970, 1, 1, tzinfo=UTC)
 MAX_INSTANT = datetime(2200, 1, 1, tzinfo=UTC)
 
 
 def remove_unstorable_characters(value: object) -> object:
-    return UNSTORABLE_CHARACTERS.sub("", value) if isinstance(value, str) else value
+    if not isinstance(value, str):
+        return value
+    # Word processors copy a manual line break as a vertical tab.
+    return UNSTORABLE_CHARACTERS.sub("", value).replace("\v", "\n")
 
 
 class ApiModel(BaseModel):
