@@ -1,5 +1,6 @@
 from fastapi import APIRouter, BackgroundTasks, status
 
+from app.adapters.job_queue import enqueue_mail_or_log
 from app.auth import codes, service
 from app.auth.schemas import CodeReceipt, CodeRequest, SignInRequest, SignInResponse
 from app.auth.sessions import create_session_token, revoke_session
@@ -25,7 +26,7 @@ async def request_code(
     if user is not None:
         # After the response, so that neither timing nor a broker failure reveals the account.
         mail = codes.build_code_mail(email=body.email, code=code)
-        background_tasks.add_task(services.job_queue.enqueue_mail, mail)
+        background_tasks.add_task(enqueue_mail_or_log, services.job_queue, mail)
     return CodeReceipt(expires_in_minutes=codes.CODE_LIFETIME_MINUTES)
 
 

@@ -3,6 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, BackgroundTasks, Query, status
 
+from app.adapters.job_queue import enqueue_mail_or_log
 from app.branches.service import get_branch
 from app.dependencies import AppServices, CoordinatorContext, UserContext
 from app.errors import ConflictError
@@ -58,7 +59,7 @@ async def invite_user(
     mail = service.build_invitation_mail(
         email=body.email, display_name=body.display_name, branch_name=branch.name
     )
-    background_tasks.add_task(services.job_queue.enqueue_mail, mail)
+    background_tasks.add_task(enqueue_mail_or_log, services.job_queue, mail)
     return TeamMember.model_validate(user)
 
 
@@ -76,7 +77,7 @@ async def resend_invitation(
     mail = service.build_invitation_mail(
         email=user.email, display_name=user.display_name, branch_name=branch.name
     )
-    background_tasks.add_task(services.job_queue.enqueue_mail, mail)
+    background_tasks.add_task(enqueue_mail_or_log, services.job_queue, mail)
     return TeamMember.model_validate(user)
 
 

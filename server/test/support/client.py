@@ -3,20 +3,15 @@ from httpx2 import ASGITransport, AsyncClient
 from test.support.builders import build_image, build_patch, generate_id
 from test.support.fakes import START_TIME
 
+NETWORK_TIMEOUT_SECONDS = 30
 
-class ApiClient(AsyncClient):
-    """An in-process HTTP client, with shortcuts for the requests that many tests arrange with."""
 
-    def __init__(self, app, *, token=None, user=None):
-        super().__init__(
-            transport=ASGITransport(app),
-            base_url="http://testserver",
-            headers={"Authorization": f"Bearer {token}"} if token else {},
-        )
+class BaseClient(AsyncClient):
+    """An HTTP client with shortcuts for the requests that many tests arrange with."""
+
+    def __init__(self, *, token, **options):
+        super().__init__(headers={"Authorization": f"Bearer {token}"} if token else {}, **options)
         self.token = token
-        self.user_id = str(user.id) if user else None
-        self.branch_id = str(user.branch_id) if user else None
-        self.email = user.email if user else None
 
     async def get_json(self, path, **params):
         response = await self.get(path, params=params or None)
@@ -49,3 +44,23 @@ class ApiClient(AsyncClient):
         }
         file = ("photo.jpg", build_image() if content is None else content, "image/jpeg")
         return await self.post("/photos", data=form, files={"file": file}, headers=headers)
+
+
+class ApiClient(BaseClient):
+    """A client of an in-process application."""
+
+    def __init__(self, app, *, token=None, user=None, raise_app_exceptions=True):
+        transport = ASGITransport(app, raise_app_exceptions=raise_app_exceptions)
+        super().__init__(token=token, transport=transport, base_url="http://testserver")
+        self.user_id = str(user.id) if user else None
+        self.branch_id = str(user.branch_id) if user else None
+        self.email = user.email if user else None
+
+
+class NetworkClient(BaseClient):
+    """A client of an API process. It ignores proxy variables, so requests stay on loopback."""
+
+    def __init__(self, base_url, *, token):
+        super().__init__(
+            token=token, base_url=base_url, timeout=NETWORK_TIMEOUT_SECONDS, trust_env=False
+        )

@@ -1,12 +1,9 @@
 from test.support.builders import build_mutation, build_patch, generate_id
+from test.support.responses import list_status_codes
 
 
 def build_area_mutation(work_order, area_m2):
     return build_mutation("siteData.update", work_order, payload=build_patch(areaM2=area_m2))
-
-
-def list_status_codes(results):
-    return [result["statusCode"] for result in results]
 
 
 async def test_results_repeat_the_mutation_ids_in_order(technician_client, create_work_order):
