@@ -40,6 +40,8 @@ class DemoBranch:
     treatment_type_ids: dict[str, UUID]
     # License number to license id and holder.
     licenses: dict[str, tuple[UUID, User]] = field(default_factory=dict)
+    # Set for edits that are meant to become late field records.
+    expected_error_code: str | None = None
 
     def get_local_time(self, day_offset: int, clock_time: str) -> datetime:
         day = self.now.astimezone(TIME_ZONE).date() + timedelta(days=day_offset)
@@ -56,7 +58,7 @@ class DemoBranch:
             [result] = await commit_branch_mutations(context, [mutation])
         else:
             [result] = await commit_order_mutations(context, [mutation])
-        if result.error:
+        if result.error and result.error.code != self.expected_error_code:
             raise RuntimeError(f"Demo {mutation.type} was rejected: {result.error.message}")
 
     async def add_license(self, holder: User, type: str, number: str, valid_days: int) -> None:

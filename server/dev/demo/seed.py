@@ -5,6 +5,7 @@ from app.context import Services
 from app.database import create_database_engine
 from app.models import Branch
 from app.settings import Settings
+from dev.demo.attention import add_deletion_request, add_late_records, add_reported_problem
 from dev.demo.branch import create_demo_branch
 from dev.demo.equipment import add_devices, build_products
 from dev.demo.orders import PENDING_ORDERS, add_order
@@ -30,3 +31,6 @@ async def add_demo_data(session: AsyncSession, services: Services) -> None:
     await add_active_fumigation(branch)
     for order in PENDING_ORDERS:
         await add_order(branch, order)
+    await add_reported_problem(branch)
+    await add_late_records(branch)
+    await add_deletion_request(branch)
