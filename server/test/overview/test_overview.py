@@ -79,12 +79,13 @@ async def test_shows_nothing_of_another_branch(other_branch_client):
     assert overview["attention"] == []
 
 
-async def test_suggests_each_matching_site_once(coordinator_client, create_work_order):
+@pytest.mark.parametrize("search", ["CAFE", "ca"])
+async def test_suggests_each_matching_site_once(coordinator_client, create_work_order, search):
     await create_work_order(clientName="Café Lumière")
     await create_work_order(clientName="Café Lumière")
     await create_work_order(clientName="Eastgate Timber")
 
-    page = await coordinator_client.get_json("/site-suggestions", search="CAFE")
+    page = await coordinator_client.get_json("/site-suggestions", search=search)
 
     assert page["items"] == [{"clientName": "Café Lumière", "addressLabel": "1 Test Street"}]
 
