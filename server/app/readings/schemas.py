@@ -4,9 +4,9 @@ from uuid import UUID
 
 from pydantic import Field, model_validator
 
-from app.limits import MAX_UNIT_LENGTH
+from app.limits import MAX_INSTRUMENT_LENGTH, MAX_UNIT_LENGTH
 from app.models import ReadingMode, ReadingSource, ReadingTrend
-from app.schemas import ApiModel, Instant, Number, OptionalName, RequestModel
+from app.schemas import ApiModel, Instant, Number, RequestModel
 
 MAX_MEASURED_MAGNITUDE = 1e9
 
@@ -36,7 +36,7 @@ class ReadingCreate(RequestModel):
     point_id: UUID
     device_id: UUID | None = None
     source: ReadingSource = ReadingSource.DEVICE
-    instrument: OptionalName = ""
+    instrument: Annotated[str, Field(max_length=MAX_INSTRUMENT_LENGTH)] = ""
     mode: ReadingMode
     quantity: Quantity
     unit: Unit

@@ -1,7 +1,7 @@
 """A table of plain text that continues over pages.
 
 ReportLab's Table wraps text only through a Paragraph per cell, and lays the remaining cells out
-again at each page break, which is too slow for 2,000 readings.
+again at each page break, which is too slow for 1,000 readings.
 """
 
 from collections.abc import Iterable, Sequence

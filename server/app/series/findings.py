@@ -2,12 +2,14 @@
 
 from collections import defaultdict
 from collections.abc import Iterable, Sequence
+from itertools import accumulate
 from unicodedata import normalize
 from uuid import UUID
 
 from sqlalchemy import select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from app.limits import MAX_PREVIOUS_VISITS_BYTES
 from app.models import MeasurementPoint, PestEntry, WorkOrder
 from app.series.schemas import PestFinding, PreviousVisit
 from app.series.visits import EarlierVisit, build_earlier_visit_condition
@@ -72,4 +74,16 @@ async def load_previous_visits(
     for row in rows:
         visit = PreviousVisit(completed_at=row.completed_at, findings=findings[row.visit_id])
         previous_visits[row.id].append(visit)
+    for work_order_id, visits in previous_visits.items():
+        previous_visits[work_order_id] = truncate_visits(visits)
     return previous_visits
+
+
+def truncate_visits(visits: list[PreviousVisit]) -> list[PreviousVisit]:
+    """Return the leading `visits` whose JSON fits in MAX_PREVIOUS_VISITS_BYTES."""
+    cumulative_sizes = accumulate(len(visit.model_dump_json().encode()) for visit in visits)
+    return [
+        visit
+        for visit, size_bytes in zip(visits, cumulative_sizes, strict=True)
+        if size_bytes <= MAX_PREVIOUS_VISITS_BYTES
+    ]
