@@ -111,16 +111,24 @@ def review_deleted_reading(*, work_order: WorkOrder, reading: Reading) -> None:
 def find_clearance_reading(
     work_order: WorkOrder, point_id: UUID, limit: Fumigant, cleared_at: datetime
 ) -> Reading | None:
-    """Return the point's latest reading as of `cleared_at`, if it qualifies."""
+    point_readings = [reading for reading in work_order.readings if reading.point_id == point_id]
+    return select_clearance_reading(work_order, point_readings, limit, cleared_at)
+
+
+def select_clearance_reading(
+    work_order: WorkOrder, point_readings: Sequence[Reading], limit: Fumigant, cleared_at: datetime
+) -> Reading | None:
+    """Return the latest of one point's readings as of `cleared_at`, if it qualifies."""
     readings = [
         reading
-        for reading in work_order.readings
-        if reading.point_id == point_id
-        and reading.taken_at <= cleared_at + rules.MAX_CLOCK_SKEW
+        for reading in point_readings
+        if reading.taken_at <= cleared_at + rules.MAX_CLOCK_SKEW
         and rules.is_comparable(reading, limit)
     ]
+    if not readings:
+        return None
     check = rules.evaluate_point(
-        point_id,
+        readings[0].point_id,
         limit,
         readings,
         aeration_started_at=work_order.aeration_started_at,

@@ -3,7 +3,9 @@ from decimal import Decimal
 from zoneinfo import ZoneInfo
 
 from app.models import MeasurementPoint
+from app.readings.symbols import normalize_symbol
 
+QUANTITY_NAMES = {"ph3": "PH₃", "co2": "CO₂", "o2": "O₂", "t": "Temperature", "rh": "Humidity"}
 DURATION_UNIT_SECONDS = {"d": 86_400, "h": 3600, "min": 60}
 
 
@@ -16,8 +18,7 @@ def format_measurement(value: float, unit: str, significant_digits: int = 9) -> 
 
 
 def format_quantity(quantity: str) -> str:
-    """Capitalize a name such as "temperature" without changing a formula such as "PH3"."""
-    return quantity.capitalize() if quantity.islower() else quantity
+    return QUANTITY_NAMES.get(normalize_symbol(quantity), quantity)
 
 
 def format_count(count: int, noun: str) -> str:

@@ -13,7 +13,7 @@ from typing import NamedTuple
 from reportlab.platypus import Flowable
 
 from app.reports import theme
-from app.reports.markers import LEVEL_TONES, draw_marker
+from app.reports.markers import LEVEL_MARKER_RADIUS, draw_level_marker
 from app.reports.text import LEFT, measure_text, wrap_text
 from app.reports.theme import TextStyle
 
@@ -21,7 +21,6 @@ HORIZONTAL_PADDING = 6
 VERTICAL_PADDING = 4
 LINE_HEIGHT = theme.CELL.leading
 BASELINE_OFFSET = 8.8
-MARKER_RADIUS = 6.5
 MARKER_INDENT = 18
 HEADER_STYLE = TextStyle(theme.BOLD_FONT, 8, LINE_HEIGHT, theme.TEXT_SECONDARY)
 
@@ -33,10 +32,10 @@ class Column(NamedTuple):
 
 
 class Cell(NamedTuple):
-    """`detail` is printed below `text`, and the marker of the pest `level` before it."""
+    """`details` are printed below `text`, and the marker of the pest `level` before it."""
 
     text: str = ""
-    detail: str = ""
+    details: tuple[str, ...] = ()
     style: TextStyle = theme.CELL
     level: int | None = None
 
@@ -92,9 +91,7 @@ class TextTable(Flowable):
         self.draw_lines(cells)
         for cell, top in cells:
             if cell.level is not None:
-                y = top - LINE_HEIGHT / 2
-                tone = LEVEL_TONES[cell.level]
-                draw_marker(self.canv, cell.marker_x, y, MARKER_RADIUS, str(cell.level), tone)
+                draw_level_marker(self.canv, cell.marker_x, top - LINE_HEIGHT / 2, cell.level)
 
     def draw_lines(self, cells: Iterable[tuple[CellLayout, float]]) -> None:
         text_object = self.canv.beginText()
@@ -114,12 +111,13 @@ def lay_out_cell(cell: Cell, *, left: float, width: float, alignment: float) -> 
     indent = 0 if cell.level is None else MARKER_INDENT
     text_left = left + HORIZONTAL_PADDING + indent
     text_width = width - 2 * HORIZONTAL_PADDING - indent
+    texts = [(cell.text, cell.style), *((detail, theme.LABEL) for detail in cell.details)]
     lines = [
         Line(text_left + alignment * (text_width - measure_text(line, style)), line, style)
-        for text, style in ((cell.text, cell.style), (cell.detail, theme.LABEL))
+        for text, style in texts
         for line in wrap_text(text, style, text_width)
     ]
-    marker_offset = HORIZONTAL_PADDING + MARKER_RADIUS if lines else width / 2
+    marker_offset = HORIZONTAL_PADDING + LEVEL_MARKER_RADIUS if lines else width / 2
     return CellLayout(lines, cell.level, left + marker_offset)
 
 

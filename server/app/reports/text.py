@@ -1,6 +1,6 @@
 """Text output. None of these functions interprets markup in its text."""
 
-from unicodedata import normalize
+from unicodedata import category, normalize
 from xml.sax.saxutils import escape
 
 from reportlab.lib.styles import ParagraphStyle
@@ -8,16 +8,27 @@ from reportlab.pdfbase.pdfmetrics import stringWidth
 from reportlab.pdfgen.canvas import Canvas
 from reportlab.platypus import Paragraph
 
-from app.reports.theme import TextStyle
+from app.reports.theme import SUPPORTED_CHARACTERS, TextStyle
 
 ELLIPSIS = "…"
+MISSING_GLYPH = "□"
+# Control and format characters, and combining marks such as variation selectors.
+ZERO_WIDTH_CATEGORIES = ("Cc", "Cf", "Mn")
 # The share of the text's width that lies to the left of its anchor.
 LEFT, CENTER, RIGHT = 0.0, 0.5, 1.0
 
 
+def replace_unsupported_character(character: str) -> str:
+    """ReportLab would print a character that the font lacks as a blank, which hides the loss."""
+    if character in SUPPORTED_CHARACTERS:
+        return character
+    return "" if category(character) in ZERO_WIDTH_CATEGORIES else MISSING_GLYPH
+
+
 def normalize_line(text: str) -> str:
     """Collapse whitespace and compose accents: ReportLab does not position combining marks."""
-    return " ".join(normalize("NFC", text).split())
+    line = " ".join(normalize("NFC", text).split())
+    return "".join(map(replace_unsupported_character, line))
 
 
 def measure_text(text: str, style: TextStyle) -> float:

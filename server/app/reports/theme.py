@@ -30,8 +30,11 @@ DANGER = HexColor("#B3202F")
 REGULAR_FONT = "Inter-Regular"
 BOLD_FONT = "Inter-SemiBold"
 FONT_DIRECTORY = Path(__file__).parent / "fonts"
-for font_name in (REGULAR_FONT, BOLD_FONT):
-    registerFont(TTFont(font_name, FONT_DIRECTORY / f"{font_name}.ttf"))
+FONTS = {name: TTFont(name, FONT_DIRECTORY / f"{name}.ttf") for name in (REGULAR_FONT, BOLD_FONT)}
+SUPPORTED_CHARACTERS = frozenset(map(chr, FONTS[REGULAR_FONT].face.charToGlyph))
+
+for font in FONTS.values():
+    registerFont(font)
 
 
 @dataclass(frozen=True)

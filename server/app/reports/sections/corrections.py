@@ -70,7 +70,7 @@ def build_corrections_section(data: ReportData) -> list[Flowable]:
         (
             data.format_instant(correction.received_at),
             correction.author_name,
-            Cell(TYPE_LABELS[correction.type], describe_correction(data, correction)),
+            Cell(TYPE_LABELS[correction.type], (describe_correction(data, correction),)),
         )
         for correction in data.corrections
         if is_reported(correction)

@@ -30,9 +30,7 @@ def build_exposure_section(data: ReportData) -> list[Flowable]:
     description = f"Target: {quantity} at {threshold} or more for {duration}, at every point."
 
     if exposure is None or not any(point.readings for point in exposure.points):
-        text = (
-            f"The target was not reached: there is no {target.quantity} reading in {target.unit}."
-        )
+        text = f"The target was not reached: there is no {quantity} reading in {target.unit}."
         return [*build_heading("Exposure", description), build_paragraph(text, MISSED_STYLE)]
     return [
         *build_heading("Exposure", description, content_height=RESULT_HEIGHT + CHART_HEIGHT),

@@ -21,6 +21,18 @@ MAX_TIME_TICK_COUNT = 8
 MIN_TIME_SPAN = timedelta(minutes=1)
 
 
+def list_tick_labels(ticks: list[datetime], time_zone: ZoneInfo) -> list[list[str]]:
+    """Return each tick's time, unless all are at midnight, and its day where that changes."""
+    days = [format_day(tick, time_zone) for tick in ticks]
+    clock_times = [f"{tick.astimezone(time_zone):%H:%M}" for tick in ticks]
+    if set(clock_times) == {"00:00"}:
+        return [[day] for day in days]
+    return [
+        [clock_times[index]] if day in days[:index] else [clock_times[index], day]
+        for index, day in enumerate(days)
+    ]
+
+
 class ExposureChart(Flowable):
     """Every point's readings against the threshold. At least one point must have a reading."""
 
@@ -69,16 +81,13 @@ class ExposureChart(Flowable):
             canvas.line(self.plot_left, y, PLOT_RIGHT, y)
             draw_text(canvas, label_right, y - 3, format_number(value), theme.LABEL, RIGHT)
 
-        previous_day = ""
-        for instant in list_time_ticks(self.start, self.end, MAX_TIME_TICK_COUNT, self.time_zone):
+        ticks = list_time_ticks(self.start, self.end, MAX_TIME_TICK_COUNT, self.time_zone)
+        for instant, labels in zip(ticks, list_tick_labels(ticks, self.time_zone), strict=True):
             x = self.project_time(instant)
             canvas.line(x, PLOT_BOTTOM, x, PLOT_BOTTOM - 4)
-            clock_time = f"{instant.astimezone(self.time_zone):%H:%M}"
-            draw_text(canvas, x, PLOT_BOTTOM - 14, clock_time, theme.LABEL, CENTER)
-            day = format_day(instant, self.time_zone)
-            if day != previous_day:
-                draw_text(canvas, x, PLOT_BOTTOM - 25, day, theme.LABEL, CENTER)
-            previous_day = day
+            for index, label in enumerate(labels):
+                y = PLOT_BOTTOM - 14 - index * theme.LABEL.leading
+                draw_text(canvas, x, y, label, theme.LABEL, CENTER)
 
     def draw_series(self, point: PointExposure, color: Color, *, line_width: float) -> None:
         vertices = [

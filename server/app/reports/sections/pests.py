@@ -6,7 +6,7 @@ from app.reports.formatting import format_count, format_point
 from app.reports.markers import LEVEL_NAMES
 from app.reports.table import Cell, Column, build_table
 
-COLUMNS = (Column("Point", 25), Column("Pest", 26), Column("Level", 14), Column("Note", 35))
+COLUMNS = (Column("Point", 23), Column("Pest", 26), Column("Level", 13), Column("Note", 38))
 
 
 def build_pests_section(data: ReportData) -> list[Flowable]:

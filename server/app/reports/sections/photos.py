@@ -1,6 +1,6 @@
 from reportlab.platypus import Flowable, Spacer
 
-from app.models import Photo
+from app.models import Photo, WorkOrder
 from app.reports import theme
 from app.reports.blocks import build_grid, build_heading, calculate_cell_width
 from app.reports.data import ReportData
@@ -32,12 +32,26 @@ class PhotoFigure(Flowable):
             draw_photo(self.canv, self.content, self.width, self.height)
 
 
+def list_own_photos(work_order: WorkOrder) -> list[Photo]:
+    photos = [photo for photo in work_order.photos if not photo.is_inherited]
+    return sorted(photos, key=lambda photo: photo.taken_at)
+
+
+def get_column_count(work_order: WorkOrder) -> int:
+    return 2 if len(list_own_photos(work_order)) <= MAX_TWO_COLUMN_PHOTO_COUNT else 3
+
+
+def calculate_print_size(work_order: WorkOrder, photo: Photo) -> float:
+    if work_order.plan and work_order.plan.background_photo_id == photo.id:
+        return theme.CONTENT_WIDTH
+    return calculate_cell_width(get_column_count(work_order))
+
+
 def build_photos_section(data: ReportData) -> list[Flowable]:
-    photos = [photo for photo in data.work_order.photos if not photo.is_inherited]
+    photos = list_own_photos(data.work_order)
     if not photos:
         return []
-    photos.sort(key=lambda photo: photo.taken_at)
-    column_count = 2 if len(photos) <= MAX_TWO_COLUMN_PHOTO_COUNT else 3
+    column_count = get_column_count(data.work_order)
     width = calculate_cell_width(column_count)
     return [
         *build_heading("Photos", content_height=width / ASPECT_RATIO + MAX_CAPTION_HEIGHT),

@@ -5,14 +5,14 @@ from app.products.schemas import ProductDetails
 from app.reports import theme
 from app.reports.blocks import build_heading
 from app.reports.data import ReportData
-from app.reports.formatting import format_measurement, join_parts
+from app.reports.formatting import format_measurement
 from app.reports.table import Cell, Column, build_table
 
 COLUMNS = (
     Column("Product", 25),
     Column("Registration", 17),
     Column("Amount", 14),
-    Column("Application", 24),
+    Column("Treated", 24),
     Column("Applied", 20),
 )
 DOSE_SIGNIFICANT_DIGITS = 3
@@ -31,19 +31,16 @@ def build_products_section(data: ReportData) -> list[Flowable]:
 def build_row(data: ReportData, application: ProductApplication) -> list[Cell]:
     product = ProductDetails.model_validate(application.product)
     concentration = format_measurement(product.active_ingredient_pct, "%")
+    lot = application.lot and f"Lot {application.lot}"
+    dose = format_dose(application, data.work_order.site_data)
     target_pest = application.target_pest and f"Target: {application.target_pest}"
+    applicator = (application.applicator_name or "", application.applicator_license_number or "")
     return [
-        Cell(product.name, f"{product.active_ingredient} {concentration}", theme.BOLD_CELL),
-        Cell(product.registration_number, application.lot and f"Lot {application.lot}"),
-        Cell(
-            format_measurement(application.amount, application.unit),
-            format_dose(application, data.work_order.site_data),
-        ),
-        Cell(join_parts(application.method, application.treated_site), target_pest),
-        Cell(
-            data.format_instant(application.applied_at),
-            join_parts(application.applicator_name, application.applicator_license_number),
-        ),
+        Cell(product.name, (f"{product.active_ingredient} {concentration}",), theme.BOLD_CELL),
+        Cell(product.registration_number, (lot,)),
+        Cell(format_measurement(application.amount, application.unit), (dose,)),
+        Cell(application.treated_site, (application.method, target_pest)),
+        Cell(data.format_instant(application.applied_at), applicator),
     ]
 
 

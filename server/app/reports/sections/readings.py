@@ -10,10 +10,10 @@ from app.reports.text import RIGHT
 
 COLUMNS = (
     Column("Point", 23),
-    Column("Taken", 19),
+    Column("Taken", 20),
     Column("Quantity", 15),
     Column("Value", 13, RIGHT),
-    Column("Method", 14),
+    Column("Method", 13),
     Column("Instrument", 16),
 )
 # A stabilized value is a mean, which has more digits than any instrument resolves.
@@ -52,10 +52,10 @@ def format_value(reading: Reading) -> str:
 def build_method_cell(reading: Reading) -> Cell:
     trend = f"Still {reading.trend}" if reading.trend else ""
     if reading.source == ReadingSource.MANUAL:
-        return Cell("Manual", "Unstable" if reading.is_unstable else "", theme.WARNING_CELL)
+        return Cell("Manual", ("Unstable" if reading.is_unstable else "",), theme.WARNING_CELL)
     if reading.is_unstable:
-        return Cell("Unstable", trend, theme.WARNING_CELL)
-    return Cell(reading.mode.capitalize(), trend)
+        return Cell("Unstable", (trend,), theme.WARNING_CELL)
+    return Cell(reading.mode.capitalize(), (trend,))
 
 
 def get_instrument_name(data: ReportData, reading: Reading) -> str:

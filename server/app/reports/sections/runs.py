@@ -12,9 +12,9 @@ from app.treatment_profiles.schemas import TreatmentParams
 COLUMNS = (
     Column("Profile", 25),
     Column("Device", 17),
-    Column("Started", 19),
-    Column("Ended", 19),
-    Column("Result", 20),
+    Column("Started", 20),
+    Column("Ended", 20),
+    Column("Result", 18),
 )
 END_REASON_LABELS = {
     TreatmentRunEndReason.STOPPED_EARLY: "Stopped early",
@@ -36,7 +36,7 @@ def build_row(data: ReportData, run: TreatmentRun) -> list[Cell | str]:
     setpoint = format_measurement(params.setpoint, params.unit)
     duration = format_duration(params.duration_min * SECONDS_PER_MINUTE)
     return [
-        Cell(run.profile_name, f"{setpoint} for {duration}", theme.BOLD_CELL),
+        Cell(run.profile_name, (f"{setpoint} for {duration}",), theme.BOLD_CELL),
         data.device_serials[run.device_id],
         data.format_instant(run.started_at),
         data.format_instant(run.ended_at),
