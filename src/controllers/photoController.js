@@ -1,0 +1,166 @@
+import { isUnsent, isUpload } from '../core/outboxRules';
+import { putPhotoUris } from '../store/localDataSlice';
+import { selectAllEntries, selectScopeEntries } from '../store/outboxSelectors';
+import { getPhotoFileName, selectPhotoUri } from '../store/photoSelectors';
+import { StorageWriteError } from '../store/userStorage';
+import { generateId } from '../utils/ids';
+
+/** Owns the user's photo files. They are addressed by name, because the directory can move. */
+export function createPhotoController({
+  store,
+  files,
+  api,
+  outbox,
+  edits,
+  getNowMs,
+}) {
+  const directory = `photos/${store.getState().signedInUser.id}`;
+  let isDownloading = false;
+  let isStopped = false;
+
+  function getPhotoPath(photoId, variant = 'content') {
+    return `${directory}/${getPhotoFileName(photoId, variant)}`;
+  }
+
+  function registerFiles(fileNames) {
+    const entries = fileNames.map(name => [
+      name,
+      files.getUri(`${directory}/${name}`),
+    ]);
+    store.dispatch(putPhotoUris(Object.fromEntries(entries)));
+  }
+
+  function listSnapshots() {
+    return Object.values(store.getState().serverData.snapshots);
+  }
+
+  /** Deletes the files of all photos but the queued ones and `photoIds`. Returns the remaining names. */
+  async function deleteFilesExcept(photoIds) {
+    const queuedIds = selectAllEntries(store.getState())
+      .filter(isUpload)
+      .map(entry => entry.mutation.recordId);
+    const keptIds = new Set([...queuedIds, ...photoIds]);
+    const keptNames = [];
+    for (const name of await files.listFiles(directory)) {
+      if (keptIds.has(name.split('.')[0])) {
+        keptNames.push(name);
+      } else {
+        await files.deleteFile(`${directory}/${name}`);
+      }
+    }
+    return keptNames;
+  }
+
+  async function loadFiles() {
+    const photoIds = listSnapshots().flatMap(snapshot =>
+      snapshot.photos.map(photo => photo.id),
+    );
+    registerFiles(await deleteFilesExcept(photoIds));
+  }
+
+  async function deleteDownloadedFiles() {
+    await deleteFilesExcept([]);
+  }
+
+  /** Moves the image at `sourceUri` out of temporary storage and queues it. Resolves with its id. */
+  async function addPhoto({
+    workOrderId,
+    sourceUri,
+    width,
+    height,
+    caption = '',
+  }) {
+    const id = generateId();
+    try {
+      await files.importFile(sourceUri, getPhotoPath(id));
+    } catch (error) {
+      throw new StorageWriteError(error);
+    }
+    registerFiles([getPhotoFileName(id, 'content')]);
+    await edits.saveEdit({
+      type: 'photo.create',
+      workOrderId,
+      payload: { id, caption, takenAt: new Date(getNowMs()).toISOString() },
+      localFields: {
+        workOrderId,
+        width,
+        height,
+        storageKey: null,
+        isInherited: false,
+      },
+    });
+    return id;
+  }
+
+  /** The delete is queued even for an unsent photo: an upload may have arrived unacknowledged. */
+  async function deletePhoto({ workOrderId, photoId }) {
+    const unsentEntries = selectScopeEntries(
+      store.getState(),
+      workOrderId,
+    ).filter(entry => entry.mutation.recordId === photoId && isUnsent(entry));
+    await edits.saveEdit({
+      type: 'photo.delete',
+      workOrderId,
+      recordId: photoId,
+    });
+    await outbox.dismissEntries(unsentEntries);
+  }
+
+  /** @param {'content' | 'thumbnail'} variant */
+  async function downloadPhoto(photoId, variant) {
+    const fileName = getPhotoFileName(photoId, variant);
+    if (isStopped || store.getState().localData.photoUris[fileName]) {
+      return;
+    }
+    const path = getPhotoPath(photoId, variant);
+    await files.downloadFile(
+      api.getDownloadSource(`/photos/${photoId}/${variant}`),
+      path,
+    );
+    if (isStopped) {
+      await files.deleteFile(path);
+    } else {
+      registerFiles([fileName]);
+    }
+  }
+
+  function listOfflineFiles({ plan, photos }) {
+    return photos.flatMap(({ id }) => {
+      if (id === plan?.backgroundPhotoId) {
+        return [{ id, variant: 'content' }];
+      }
+      return selectPhotoUri(store.getState(), id, 'thumbnail')
+        ? []
+        : [{ id, variant: 'thumbnail' }];
+    });
+  }
+
+  /** Downloads the missing thumbnails and plan backgrounds. The next pull retries a failed one. */
+  async function downloadOfflineFiles() {
+    if (isDownloading) {
+      return;
+    }
+    isDownloading = true;
+    for (const { id, variant } of listSnapshots().flatMap(listOfflineFiles)) {
+      if (store.getState().sync.isOnline) {
+        await Promise.allSettled([downloadPhoto(id, variant)]);
+      }
+    }
+    isDownloading = false;
+  }
+
+  function stopDownloads() {
+    isStopped = true;
+  }
+
+  return {
+    getPhotoPath,
+    loadFiles,
+    deleteDownloadedFiles,
+    addPhoto,
+    deletePhoto,
+    downloadPhoto,
+    downloadOfflineFiles,
+    stopDownloads,
+  };
+}

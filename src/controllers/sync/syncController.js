@@ -1,0 +1,150 @@
+import { isConnectionError } from '../../api/ApiError';
+import { calculateBackoffMs } from '../../core/backoff';
+import { updateSyncStatus } from '../../store/syncSlice';
+import { createPuller } from './puller';
+import { createPusher } from './pusher';
+import { createUploader } from './uploader';
+
+export const EDIT_DEBOUNCE_MS = 700;
+export const POLL_INTERVAL_MS = 60000;
+
+/**
+ * The one sync loop of a user: push, pull, upload one photo, and repeat while work remains.
+ * Before `startSync` it runs only when `requestSync` is called.
+ */
+export function createSyncController({
+  services,
+  api,
+  store,
+  userStorage,
+  outbox,
+  photos,
+}) {
+  const pusher = createPusher({ api, outbox });
+  const puller = createPuller({ api, store, userStorage, outbox });
+  const uploader = createUploader({
+    api,
+    store,
+    files: services.files,
+    outbox,
+    photos,
+  });
+
+  /** @type {'created' | 'started' | 'stopped'} */
+  let lifecycleState = 'created';
+  let runningLoop = null;
+  let isCycleRequested = false;
+  let failureCount = 0;
+  let timer;
+  let subscriptions = [];
+
+  function setStatus(status) {
+    store.dispatch(updateSyncStatus(status));
+  }
+
+  function canSync() {
+    return (
+      lifecycleState !== 'stopped' && !store.getState().sync.isSignInRequired
+    );
+  }
+
+  function scheduleSync(delayMs) {
+    clearTimeout(timer);
+    if (lifecycleState === 'started') {
+      timer = setTimeout(requestSync, delayMs);
+    }
+  }
+
+  async function runCycle() {
+    // A push that keeps failing must not stop pulls and uploads.
+    const [push] = await Promise.allSettled([pusher.pushEntries()]);
+    await puller.pullSnapshots();
+    setStatus({ isOnline: true });
+    photos.downloadOfflineFiles();
+    if (await uploader.uploadNextPhoto()) {
+      isCycleRequested = true;
+    }
+    if (push.status === 'rejected') {
+      throw push.reason;
+    }
+  }
+
+  async function runLoop() {
+    setStatus({ isSyncing: true });
+    while (isCycleRequested && canSync()) {
+      isCycleRequested = false;
+      try {
+        await runCycle();
+        failureCount = 0;
+        setStatus({ errorCode: null });
+      } catch (error) {
+        failureCount += 1;
+        setStatus({
+          errorCode: error.code ?? 'unknown',
+          isOnline: !isConnectionError(error),
+          isSignInRequired: error.code === 'invalid_token',
+        });
+      }
+    }
+    runningLoop = null;
+    setStatus({ isSyncing: false });
+    scheduleSync(
+      failureCount > 0 ? calculateBackoffMs(failureCount) : POLL_INTERVAL_MS,
+    );
+  }
+
+  /** Runs a cycle now, or after the current one. Resolves when the loop is idle; never rejects. */
+  async function requestSync() {
+    if (canSync()) {
+      isCycleRequested = true;
+      runningLoop ??= runLoop();
+      await runningLoop;
+    }
+  }
+
+  function handleOutboxChange() {
+    if (runningLoop) {
+      isCycleRequested = true;
+    } else if (failureCount === 0) {
+      scheduleSync(EDIT_DEBOUNCE_MS);
+    }
+  }
+
+  /** NetInfo can be wrong, so it shows the banner and triggers attempts, but forbids none. */
+  function handleConnectivityChange(isConnected) {
+    if (isConnected) {
+      requestSync();
+    } else {
+      setStatus({ isOnline: false });
+    }
+  }
+
+  function handleAppStateChange(isActive) {
+    if (isActive) {
+      requestSync();
+    }
+  }
+
+  function startSync() {
+    lifecycleState = 'started';
+    subscriptions = [
+      services.network.subscribe(handleConnectivityChange),
+      services.appState.subscribe(handleAppStateChange),
+    ];
+    requestSync();
+  }
+
+  function stopSync() {
+    lifecycleState = 'stopped';
+    clearTimeout(timer);
+    subscriptions.forEach(unsubscribe => unsubscribe());
+  }
+
+  return {
+    startSync,
+    stopSync,
+    requestSync,
+    handleOutboxChange,
+    watchWorkOrder: puller.watchWorkOrder,
+  };
+}

@@ -1,0 +1,79 @@
+import { createApiClient } from '../api/client';
+import { putPreferences } from '../store/localDataSlice';
+import { createUserStorage } from '../store/userStorage';
+import { loadUserStore } from '../store/userStore';
+import { generateId } from '../utils/ids';
+import { createEditController } from './editController';
+import { createOutbox } from './outbox';
+import { createPhotoController } from './photoController';
+import { createSiteDataController } from './siteDataController';
+import { createSyncController } from './sync/syncController';
+
+/** Loads a user's data from the phone and creates the controllers that are bound to `token`. */
+export async function openUserSession({ services, user, token }) {
+  const api = createApiClient(services, token);
+  const userStorage = createUserStorage(services.storage, user.id);
+  const store = await loadUserStore(userStorage, user);
+
+  const outbox = createOutbox({
+    store,
+    userStorage,
+    onChange: () => sync.handleOutboxChange(),
+  });
+  const edits = createEditController({ store, outbox, getNowMs });
+  const siteData = createSiteDataController({ store, userStorage, edits });
+  const photos = createPhotoController({
+    store,
+    files: services.files,
+    api,
+    outbox,
+    edits,
+    getNowMs,
+  });
+  const sync = createSyncController({
+    services,
+    api,
+    store,
+    userStorage,
+    outbox,
+    photos,
+  });
+  await photos.loadFiles();
+
+  /** Returns the phone's time, corrected by the offset of the last pull. */
+  function getNowMs() {
+    return Date.now() + store.getState().serverData.serverClockOffsetMs;
+  }
+
+  async function savePreference(name, value) {
+    await userStorage.writeRecords('preference', { [name]: value });
+    store.dispatch(putPreferences({ [name]: value }));
+  }
+
+  function startSession() {
+    sync.startSync();
+  }
+
+  async function closeSession() {
+    sync.stopSync();
+    photos.stopDownloads();
+    api.closeClient();
+    // In series, so that edits that are already on their way to storage are kept.
+    await outbox.runInSeries(userStorage.closeStorage);
+  }
+
+  return {
+    id: generateId(),
+    api,
+    store,
+    outbox,
+    edits,
+    siteData,
+    photos,
+    sync,
+    getNowMs,
+    savePreference,
+    startSession,
+    closeSession,
+  };
+}

@@ -1,0 +1,60 @@
+import { MAX_PHOTO_COUNT, MAX_POINT_COUNT } from './limits';
+
+const UNREACHABLE_MESSAGE = 'Cannot reach the server. Check your connection.';
+const UNKNOWN_ERROR_MESSAGE = 'Something went wrong. Try again.';
+
+/** The user's words for each error code of the server, the API client and phone storage. */
+const ERROR_MESSAGES = {
+  assignee_inactive: 'This person is deactivated. Choose someone else.',
+  content_too_large: 'This is too large to send.',
+  coordinator_only: 'Only a coordinator can do this.',
+  corrupt_image: 'The photo file is damaged. Take the photo again.',
+  email_in_use: 'Someone already uses this e-mail address.',
+  file_missing:
+    'The photo file is no longer on this phone. Take the photo again.',
+  internal_error: 'The server had a problem. Try again in a moment.',
+  invalid_code: 'This code is wrong or has expired.',
+  invalid_input: 'The server did not accept one of the values.',
+  invalid_password: 'The e-mail or password is wrong.',
+  invalid_response: UNREACHABLE_MESSAGE,
+  invalid_status:
+    'The order’s status has changed, so this is no longer possible.',
+  invalid_token: 'Sign in again to continue.',
+  license_expired:
+    'The license had expired. Your branch can still add this change.',
+  license_expires_before_visit:
+    'This license expires before the scheduled date.',
+  license_not_held: 'This license belongs to someone else.',
+  media_storage_unavailable: 'The server cannot store photos right now.',
+  network_error: UNREACHABLE_MESSAGE,
+  not_found: 'This no longer exists on the server.',
+  not_record_owner:
+    'Only the person who added this, or a coordinator, can delete it.',
+  record_deleted: 'This was deleted on another phone.',
+  record_not_found:
+    'The point or photo that this belongs to has not reached the server.',
+  storage_write_failed:
+    'Not saved. Free some space on this phone and try again.',
+  timeout: 'The server is taking too long to answer.',
+  too_many_code_failures:
+    'Too many wrong codes. Use your password or try again tomorrow.',
+  too_many_codes:
+    'Too many codes were requested. Use your password or try again in an hour.',
+  too_many_password_failures:
+    'Too many wrong passwords. Use an e-mail code or wait 15 minutes.',
+  too_many_photos: `An order can have ${MAX_PHOTO_COUNT} photos. Delete one to add another.`,
+  too_many_pixels: 'The photo is larger than 50 megapixels.',
+  too_many_points: `An order can have ${MAX_POINT_COUNT} points. Delete one to add another.`,
+  unknown_reference: 'This refers to something that your branch does not have.',
+  unsupported_image: 'This file is not a JPEG, PNG or WebP photo.',
+  work_order_cancelled: 'Your branch cancelled this order.',
+  work_order_completed:
+    'This order was already completed. Your branch can still add this change.',
+  work_order_incomplete: 'Something is still missing from this order.',
+  work_order_reassigned:
+    'This order was reassigned. Your branch can still add this change.',
+};
+
+export function getErrorMessage(error) {
+  return ERROR_MESSAGES[error.code] ?? UNKNOWN_ERROR_MESSAGE;
+}

@@ -1,0 +1,34 @@
+import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import localDataSlice, { putDrafts, putPreferences } from './localDataSlice';
+import outboxSlice, { putEntries } from './outboxSlice';
+import serverDataSlice, { putServerData } from './serverDataSlice';
+import syncSlice from './syncSlice';
+
+/** Each sign-in gets its own store, so nothing of one user can reach the next. */
+export async function loadUserStore(userStorage, user) {
+  const store = configureStore({
+    reducer: combineSlices(
+      localDataSlice,
+      outboxSlice,
+      serverDataSlice,
+      syncSlice,
+      {
+        signedInUser: () => user,
+      },
+    ),
+    // The development checks walk the whole state on each action, which a full outbox makes slow.
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({ immutableCheck: false, serializableCheck: false }),
+  });
+
+  const [snapshots, cache, entries, drafts, preferences] = await Promise.all(
+    ['snapshot', 'cache', 'outbox', 'draft', 'preference'].map(
+      userStorage.readRecords,
+    ),
+  );
+  store.dispatch(putServerData({ snapshots, ...cache }));
+  store.dispatch(putEntries(Object.values(entries)));
+  store.dispatch(putDrafts(drafts));
+  store.dispatch(putPreferences(preferences));
+  return store;
+}

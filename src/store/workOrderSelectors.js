@@ -1,0 +1,95 @@
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import {
+  BRANCH_SCOPE,
+  isPendingCompletion,
+  listVisibleMutations,
+} from '../core/outboxRules';
+import {
+  getConfirmedStatus,
+  getReadOnlyReason,
+  isWorkOrderOpen,
+} from '../core/workOrders';
+import { buildWorkOrderView } from '../core/workOrderView';
+import { findById } from '../utils/arrays';
+import { selectScopeEntries } from './outboxSelectors';
+import { selectReferenceData, selectUser } from './referenceSelectors';
+
+const NO_DRAFT = {};
+
+// The last view of each work order, per session. Its unchanged records are reused in the next
+// view, so that saving one record re-renders only what shows that record.
+const getLastViews = weakMapMemoize(_signedInUser => new Map());
+
+/**
+ * `(state, workOrderId)`: the snapshot with its queued edits, `isCompletionPending` and
+ * `isRemoved`. Null if the work order is not on this phone.
+ */
+export const selectWorkOrder = createSelector(
+  [
+    (state, workOrderId) => state.serverData.snapshots[workOrderId],
+    selectScopeEntries,
+    (state, workOrderId) =>
+      state.serverData.removedWorkOrderIds.includes(workOrderId),
+    state => getLastViews(state.signedInUser),
+  ],
+  (snapshot, entries, isRemoved, lastViews) => {
+    const view = buildWorkOrderView(snapshot, listVisibleMutations(entries));
+    if (!view) {
+      return null;
+    }
+    const isCompletionPending =
+      entries.some(isPendingCompletion) &&
+      (!snapshot || isWorkOrderOpen(snapshot));
+    lastViews.set(
+      view.id,
+      replaceEqualDeep(lastViews.get(view.id), {
+        ...view,
+        isRemoved,
+        isCompletionPending,
+      }),
+    );
+    return lastViews.get(view.id);
+  },
+);
+
+/** Returns the user's open work orders by scheduled date. Compare the result shallowly. */
+export function selectOwnOpenWorkOrders(state) {
+  const scopes = new Set([
+    ...Object.keys(state.serverData.snapshots),
+    ...Object.keys(state.outbox),
+  ]);
+  scopes.delete(BRANCH_SCOPE);
+  return [...scopes]
+    .map(workOrderId => selectWorkOrder(state, workOrderId))
+    .filter(
+      workOrder =>
+        workOrder?.assigneeId === state.signedInUser.id && !workOrder.isRemoved,
+    )
+    .filter(workOrder =>
+      isWorkOrderOpen({ status: getConfirmedStatus(workOrder) }),
+    )
+    .sort((a, b) => Date.parse(a.scheduledAt) - Date.parse(b.scheduledAt));
+}
+
+export function selectReadOnlyReason(state, workOrderId, today) {
+  const workOrder = selectWorkOrder(state, workOrderId);
+  if (!workOrder) {
+    return 'reassigned';
+  }
+  const license = findById(
+    selectReferenceData(state).licenses,
+    workOrder.licenseId,
+  );
+  return getReadOnlyReason({
+    workOrder,
+    license,
+    user: selectUser(state),
+    today,
+  });
+}
+
+/** Returns the invalid text of the site form, by field name. */
+export function selectDraft(state, workOrderId) {
+  return state.localData.drafts[workOrderId] ?? NO_DRAFT;
+}
