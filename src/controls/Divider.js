@@ -1,0 +1,14 @@
+import { makeStyles } from '@rneui/themed';
+import { View } from 'react-native';
+
+const Divider = () => {
+  const styles = useStyles();
+
+  return <View style={styles.divider} />;
+};
+
+const useStyles = makeStyles(({ colors }) => ({
+  divider: { height: 1, backgroundColor: colors.border },
+}));
+
+export default Divider;

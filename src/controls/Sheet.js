@@ -1,0 +1,119 @@
+import { makeStyles } from '@rneui/themed';
+import { useEffect, useRef } from 'react';
+import { View } from 'react-native';
+import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
+import { useReducedMotion } from 'react-native-reanimated';
+import { RADII, SIZES, SPACING } from '../themes/tokens';
+import AppText from './AppText';
+import IconButton from './IconButton';
+import Overlay from './Overlay';
+
+const BACKDROP_OPACITY = 0.5;
+const BACKDROP_PROPS = { accessible: false, focusable: false };
+
+const SheetBody = ({
+  title,
+  subtitle,
+  footer,
+  hasUnsavedInput = false,
+  onClose,
+  children,
+}) => {
+  const styles = useStyles();
+  const sheetRef = useRef(null);
+  const isMotionReduced = useReducedMotion();
+
+  useEffect(() => {
+    sheetRef.current.show();
+  }, []);
+
+  return (
+    <ActionSheet
+      ref={sheetRef}
+      isModal={false}
+      animated={!isMotionReduced}
+      headerAlwaysVisible
+      gestureEnabled={!hasUnsavedInput}
+      closeOnTouchBackdrop={!hasUnsavedInput}
+      closeOnPressBack={false}
+      drawUnderStatusBar={false}
+      defaultOverlayOpacity={BACKDROP_OPACITY}
+      backdropProps={BACKDROP_PROPS}
+      containerStyle={styles.container}
+      indicatorStyle={styles.indicator}
+      onClose={onClose}
+    >
+      <View style={styles.header}>
+        <View style={styles.titles}>
+          <AppText role="heading" variant="sheetTitle">
+            {title}
+          </AppText>
+          {Boolean(subtitle) && (
+            <AppText variant="secondary" color="textSecondary">
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+        <IconButton
+          icon="close"
+          label="Close"
+          color="textSecondary"
+          onPress={onClose}
+        />
+      </View>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </ScrollView>
+      {footer && <View style={styles.footer}>{footer}</View>}
+    </ActionSheet>
+  );
+};
+
+/**
+ * A bottom sheet that is open while it is mounted. `footer` stays below the scrolling content.
+ * With `hasUnsavedInput`, a stray touch on the backdrop or a swipe does not close it.
+ */
+const Sheet = props => (
+  <Overlay label={props.title} onRequestClose={props.onClose}>
+    <SheetBody {...props} />
+  </Overlay>
+);
+
+const useStyles = makeStyles(({ colors }) => ({
+  container: {
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    backgroundColor: colors.surface,
+  },
+  indicator: {
+    width: SIZES.badge,
+    height: SPACING.xs,
+    marginTop: SPACING.sm,
+    backgroundColor: colors.border,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.xs,
+    paddingVertical: SPACING.xs,
+  },
+  titles: { flex: 1 },
+  content: {
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.md,
+  },
+  footer: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.lg,
+  },
+}));
+
+export default Sheet;

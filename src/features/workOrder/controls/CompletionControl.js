@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import AppText from '../../../controls/AppText';
+import Button from '../../../controls/Button';
+import ProgressBar from '../../../controls/ProgressBar';
+import useAction from '../../../hooks/useAction';
+import useReferenceRecord from '../../../hooks/useReferenceRecord';
+import useSession from '../../../hooks/useSession';
+import useWorkOrder from '../../../hooks/useWorkOrder';
+import { selectDraft } from '../../../store/workOrderSelectors';
+import { SPACING } from '../../../themes/tokens';
+import { showSuccessToast } from '../../../utils/toasts';
+import { listCompletionSteps } from '../completionSteps';
+import CompletionSheet from './CompletionSheet';
+
+const CompletionControl = ({ workOrderId, onOpenScreen }) => {
+  const navigation = useNavigation();
+  const { edits } = useSession();
+  const workOrder = useWorkOrder(workOrderId);
+  const treatmentType = useReferenceRecord(
+    'treatmentTypes',
+    workOrder.treatmentTypeId,
+  );
+  const draft = useSelector(state => selectDraft(state, workOrderId));
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  const steps = listCompletionSteps({ workOrder, treatmentType, draft });
+  const doneCount = steps.filter(step => step.isDone).length;
+
+  const [handleComplete, isCompleting] = useAction(async () => {
+    await edits.saveEdit({ type: 'workOrder.complete', workOrderId });
+    showSuccessToast('Order completed');
+    navigation.goBack();
+  });
+  const handleOpenStep = step => {
+    setIsSheetOpen(false);
+    onOpenScreen(step.screen);
+  };
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.progress}>
+        <AppText variant="secondary" color="textSecondary">
+          <AppText variant="labelStrong">{`${doneCount} of ${steps.length}`}</AppText>{' '}
+          steps done
+        </AppText>
+        <ProgressBar label="Steps done" progress={doneCount / steps.length} />
+      </View>
+      <Button label="Complete" onPress={() => setIsSheetOpen(true)} />
+      {isSheetOpen && (
+        <CompletionSheet
+          steps={steps}
+          isCompleting={isCompleting}
+          onOpenStep={handleOpenStep}
+          onComplete={handleComplete}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+  progress: { flex: 1, gap: SPACING.xs },
+});
+
+export default CompletionControl;

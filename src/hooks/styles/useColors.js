@@ -1,0 +1,5 @@
+import { useTheme } from '@rneui/themed';
+
+const useColors = () => useTheme().theme.colors;
+
+export default useColors;

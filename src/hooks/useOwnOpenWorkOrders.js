@@ -1,0 +1,7 @@
+import { shallowEqual, useSelector } from 'react-redux';
+import { selectOwnOpenWorkOrders } from '../store/workOrderSelectors';
+
+const useOwnOpenWorkOrders = () =>
+  useSelector(selectOwnOpenWorkOrders, shallowEqual);
+
+export default useOwnOpenWorkOrders;

@@ -1,0 +1,6 @@
+import { useContext } from 'react';
+import { ServicesContext } from '../context/ServicesContext';
+
+const useServices = () => useContext(ServicesContext);
+
+export default useServices;

@@ -1,0 +1,61 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import Screen from '../controls/Screen';
+import TabBar from '../controls/TabBar';
+import SiteScreen from '../features/site/SiteScreen';
+import WorkOrderActionBar from '../features/workOrder/controls/WorkOrderActionBar';
+import WorkOrderHeader from '../features/workOrder/controls/WorkOrderHeader';
+import InfoScreen from '../features/workOrder/InfoScreen';
+
+const Tabs = createBottomTabNavigator();
+
+/** A tab that needs the room for its own actions sets the option `isActionBarHidden`. */
+function renderTabBar(tabBarProps) {
+  const { state, descriptors, navigation } = tabBarProps;
+  const { key, params } = state.routes[state.index];
+
+  return (
+    <>
+      {!descriptors[key].options.isActionBarHidden && (
+        <WorkOrderActionBar
+          workOrderId={params.workOrderId}
+          onOpenScreen={name =>
+            navigation.navigate(name, { workOrderId: params.workOrderId })
+          }
+        />
+      )}
+      <TabBar {...tabBarProps} />
+    </>
+  );
+}
+
+const WorkOrderTabs = ({ route }) => {
+  const { workOrderId } = route.params;
+  const getTabProps = icon => ({
+    initialParams: { workOrderId },
+    options: { icon },
+  });
+
+  return (
+    <Screen>
+      <WorkOrderHeader workOrderId={workOrderId} />
+      <Tabs.Navigator
+        backBehavior="none"
+        screenOptions={{ headerShown: false }}
+        tabBar={renderTabBar}
+      >
+        <Tabs.Screen
+          name="Info"
+          component={InfoScreen}
+          {...getTabProps('information-outline')}
+        />
+        <Tabs.Screen
+          name="Site"
+          component={SiteScreen}
+          {...getTabProps('warehouse')}
+        />
+      </Tabs.Navigator>
+    </Screen>
+  );
+};
+
+export default WorkOrderTabs;

@@ -1,0 +1,22 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { getApiBaseUrl } from './apiBaseUrl';
+import { appState } from './appState';
+import { files } from './files';
+import { http } from './http';
+import { keychain } from './keychain';
+import { createNetwork } from './network';
+import { permissions } from './permissions';
+
+export function createNativeServices() {
+  const apiBaseUrl = getApiBaseUrl();
+  return {
+    apiBaseUrl,
+    appState,
+    files,
+    http,
+    keychain,
+    network: createNetwork(apiBaseUrl),
+    permissions,
+    storage: createAsyncStorage('pestmark'),
+  };
+}
