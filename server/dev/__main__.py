@@ -1,6 +1,7 @@
 """The dev API: creates and migrates the database, seeds it once, and serves."""
 
 import asyncio
+import socket
 import sys
 from typing import Annotated
 
@@ -50,8 +51,11 @@ def main(
         allow_methods=["*"],
         allow_headers=["*"],
     )
+    # Bound before the address is printed, so that the first request is not refused.
+    listener = socket.create_server((settings.api_host, settings.api_port))
+    listener.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
     print(f"API: http://{settings.api_host}:{settings.api_port}", flush=True)
-    uvicorn.run(app, host=settings.api_host, port=settings.api_port, log_level="warning")
+    uvicorn.Server(uvicorn.Config(app, log_level="warning")).run([listener])
 
 
 typer.run(main)

@@ -1,0 +1,74 @@
+import { createFakeFiles } from './fakeFiles';
+import { createFakeHttp } from './fakeHttp';
+import { createMemoryStorage } from './memoryStorage';
+
+function createFakeKeychain(storage) {
+  return {
+    getCredentials: async () =>
+      JSON.parse((await storage.getMany(['credentials'])).credentials),
+    setCredentials: credentials =>
+      storage.setMany({ credentials: JSON.stringify(credentials) }),
+    clearCredentials: () => storage.removeMany(['credentials']),
+  };
+}
+
+function createFakeStorage(storage, simulator) {
+  return {
+    getAllKeys: () => storage.getAllKeys(),
+    getMany: keys => storage.getMany(keys),
+    removeMany: keys => storage.removeMany(keys),
+    async setMany(entries) {
+      if (simulator.getState().isStorageFull) {
+        throw new Error('database or disk is full');
+      }
+      await storage.setMany(entries);
+    },
+  };
+}
+
+/**
+ * The stand-ins for src/services/ that need neither React nor a browser, so that the preview,
+ * Jest and the benchmarks share them.
+ */
+export async function createFakeServices({
+  simulator,
+  apiBaseUrl,
+  fetch,
+  storage = createMemoryStorage(),
+  fileStorage = createMemoryStorage(),
+  keychainStorage = createMemoryStorage(),
+}) {
+  const http = createFakeHttp({ simulator, fetch });
+
+  return {
+    apiBaseUrl,
+    appState: {
+      subscribe: listener =>
+        simulator.subscribeToSwitch('isInBackground', value =>
+          listener(!value),
+        ),
+    },
+    files: await createFakeFiles({
+      storage: createFakeStorage(fileStorage, simulator),
+      http,
+    }),
+    http,
+    keychain: createFakeKeychain(keychainStorage),
+    network: {
+      subscribe: listener =>
+        simulator.subscribeToSwitch('isOffline', value => listener(!value)),
+    },
+    permissions: {
+      requestCamera: async () => !simulator.getState().isCameraDenied,
+      requestBluetooth: async () => !simulator.getState().isBluetoothDenied,
+      // As if the user allowed everything there.
+      openSettings: async () =>
+        simulator.setState({
+          isCameraDenied: false,
+          isBluetoothDenied: false,
+          isInBackground: false,
+        }),
+    },
+    storage: createFakeStorage(storage, simulator),
+  };
+}

@@ -1,0 +1,45 @@
+/** The entry point of the browser preview: the real app and API, with fakes for the hardware. */
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { createRoot } from 'react-dom/client';
+import { AppRegistry } from 'react-native';
+import App from '../App';
+import { createFakeServices } from './fakes/fakeServices';
+import { createSimulator } from './simulator/simulator';
+import SimulatorPanel from './simulator/SimulatorPanel';
+
+async function startPreview() {
+  const simulator = createSimulator({ isOffline: !navigator.onLine });
+  window.addEventListener('offline', () =>
+    simulator.setState({ isOffline: true }),
+  );
+  window.addEventListener('online', () =>
+    simulator.setState({ isOffline: false }),
+  );
+  // For the browser tests.
+  window.simulator = simulator;
+
+  const apiPort =
+    new URLSearchParams(location.search).get('apiPort') ??
+    document.body.dataset.apiPort;
+  const services = {
+    ...(await createFakeServices({
+      simulator,
+      apiBaseUrl: `http://${location.hostname}:${apiPort}`,
+      fetch: request => fetch(request),
+      storage: createAsyncStorage('pestmark'),
+      fileStorage: createAsyncStorage('pestmark-files'),
+      keychainStorage: createAsyncStorage('pestmark-keychain'),
+    })),
+  };
+
+  AppRegistry.registerComponent('Preview', () => App);
+  AppRegistry.runApplication('Preview', {
+    rootTag: document.getElementById('root'),
+    initialProps: { services },
+  });
+  createRoot(document.getElementById('simulator')).render(
+    <SimulatorPanel simulator={simulator} />,
+  );
+}
+
+startPreview();

@@ -1,0 +1,71 @@
+import { listMissingRequirements } from '../../src/core/completion';
+import { isLicenseExpired } from '../../src/core/licenses';
+import { MAX_PHOTO_COUNT } from '../../src/core/limits';
+import { findById } from '../../src/utils/arrays';
+import { getCalendarDate } from '../../src/utils/dates';
+import HttpError from './HttpError';
+
+const COORDINATOR_TYPES = [
+  'license.create',
+  'license.update',
+  'workOrder.cancel',
+  'workOrder.create',
+  'workOrder.update',
+];
+
+function requireStatus(workOrder, expectedStatus) {
+  if (workOrder.status !== expectedStatus) {
+    throw new HttpError(409, 'invalid_status');
+  }
+}
+
+const RULES = {
+  'workOrder.cancel': ({ workOrder }) => requireStatus(workOrder, 'pending'),
+  'workOrder.complete': ({ workOrder, data }) => {
+    requireStatus(workOrder, 'in_progress');
+    const missing = listMissingRequirements(
+      workOrder,
+      findById(data.treatmentTypes, workOrder.treatmentTypeId),
+    );
+    if (missing.length > 0) {
+      throw new HttpError(409, 'work_order_incomplete', { missing });
+    }
+  },
+  'photo.create': ({ workOrder }) => {
+    if (
+      workOrder.photos.filter(photo => !photo.isInherited).length >=
+      MAX_PHOTO_COUNT
+    ) {
+      throw new HttpError(409, 'too_many_photos');
+    }
+  },
+};
+
+function checkTechnicianAccess({ data, user, workOrder, mutation }) {
+  if (COORDINATOR_TYPES.includes(mutation.type)) {
+    throw new HttpError(403, 'coordinator_only');
+  }
+  if (!workOrder) {
+    return;
+  }
+  if (workOrder.assigneeId !== user.id) {
+    throw new HttpError(403, 'work_order_reassigned');
+  }
+  if (workOrder.status === 'completed' || workOrder.status === 'cancelled') {
+    throw new HttpError(409, `work_order_${workOrder.status}`);
+  }
+  const editDate = getCalendarDate(mutation.editedAt, data.branch.timeZone);
+  if (
+    isLicenseExpired(findById(data.licenses, workOrder.licenseId), editDate)
+  ) {
+    throw new HttpError(403, 'license_expired');
+  }
+}
+
+/** Throws the HttpError with which the API rejects `context.mutation`. */
+export function checkMutation(context) {
+  if (context.user.role === 'technician') {
+    checkTechnicianAccess(context);
+  }
+  RULES[context.mutation.type]?.(context);
+}
