@@ -31,6 +31,10 @@ class Mutation(ApiModel):
     edited_at: Instant
     payload: RequestModel | None = Field(default_factory=EmptyPayload)
 
+    def get_history_work_order_id(self) -> UUID | None:
+        """Return the work order in whose history the mutation is logged."""
+        return self.work_order_id
+
     def get_effective_time(self, now: datetime) -> datetime:
         """Return when the edit was made. A phone's clock can be ahead, so `now` is the limit."""
         return min(self.edited_at, now)
@@ -43,6 +47,10 @@ class Mutation(ApiModel):
 
 class BranchMutation(Mutation):
     """A mutation with no existing work order. It runs under the branch's row lock."""
+
+    def get_history_work_order_id(self) -> UUID | None:
+        # No rule checks the caller's access to a branch mutation's work_order_id.
+        return None
 
     @abstractmethod
     async def apply(self, context: RequestContext) -> set[UUID]:

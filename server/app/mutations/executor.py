@@ -112,7 +112,7 @@ def build_log_entry(context: RequestContext, mutation: Mutation) -> MutationLogE
         user_id=context.caller.user_id,
         mutation_id=mutation.mutation_id,
         type=mutation.type,
-        work_order_id=mutation.work_order_id,
+        work_order_id=mutation.get_history_work_order_id(),
         record_id=mutation.record_id,
         payload=payload.model_dump(mode="json", exclude_unset=True) if payload else {},
         edited_at=mutation.get_effective_time(context.now),

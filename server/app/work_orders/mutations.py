@@ -16,6 +16,9 @@ class CreateWorkOrder(BranchMutation):
     type: Literal["workOrder.create"] = "workOrder.create"
     payload: WorkOrderCreate
 
+    def get_history_work_order_id(self) -> UUID:
+        return self.payload.id
+
     async def apply(self, context: RequestContext) -> set[UUID]:
         require_coordinator(context.caller)
         if await is_already_created(context, WorkOrder, self.payload.id):
