@@ -7,6 +7,7 @@ export const MAX_SPECIES_LENGTH = 80;
 export const MAX_POINT_LABEL_LENGTH = 60;
 export const MAX_PEST_NOTE_LENGTH = 300;
 export const MAX_UNIT_LENGTH = 24;
+export const MAX_INSTRUMENT_LENGTH = 48;
 export const MIN_PASSWORD_LENGTH = 10;
 export const MAX_PASSWORD_LENGTH = 200;
 

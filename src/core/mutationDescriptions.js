@@ -1,5 +1,6 @@
 import { formatNumber } from '../utils/numbers';
 import { joinDetails } from '../utils/text';
+import { formatReading, listReadingLabels } from './quantities';
 import { SITE_FIELDS } from './siteFields';
 
 const TITLES = {
@@ -47,8 +48,8 @@ const DETAIL_FORMATTERS = {
   'point.update': ({ label }) => label?.value,
   'productApplication.create': ({ amount, unit }) =>
     `${formatNumber(amount)} ${unit}`,
-  'reading.create': ({ value, unit, quantity }) =>
-    `${formatNumber(value)} ${unit} ${quantity}`,
+  'reading.create': reading =>
+    joinDetails([formatReading(reading), ...listReadingLabels(reading)]),
   'siteData.update': patch =>
     joinDetails(Object.entries(patch).map(describeSiteEdit)),
   'treatmentRun.create': ({ profileName }) => profileName,

@@ -1,0 +1,30 @@
+import Card from '../controls/Card';
+import IconText from '../controls/IconText';
+import { groupReadingsByQuantity } from '../core/quantities';
+import useWorkOrder from '../hooks/useWorkOrder';
+import ReadingHistoryCard from './ReadingHistoryCard';
+
+/** The readings of a point: one card for each quantity, or a card that says there are none. */
+const ReadingHistory = ({ workOrderId, pointId }) => {
+  const { readings } = useWorkOrder(workOrderId, ['readings']);
+  const groups = groupReadingsByQuantity(
+    readings.filter(reading => reading.pointId === pointId),
+  );
+
+  if (groups.length === 0) {
+    return (
+      <Card>
+        <IconText icon="gauge">No readings yet</IconText>
+      </Card>
+    );
+  }
+  return groups.map(group => (
+    <ReadingHistoryCard
+      key={`${group[0].quantity} ${group[0].unit}`}
+      workOrderId={workOrderId}
+      readings={group}
+    />
+  ));
+};
+
+export default ReadingHistory;
