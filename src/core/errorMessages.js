@@ -1,4 +1,8 @@
-import { MAX_PHOTO_COUNT, MAX_POINT_COUNT } from './limits';
+import {
+  MAX_PEST_ENTRY_COUNT,
+  MAX_PHOTO_COUNT,
+  MAX_POINT_COUNT,
+} from './limits';
 
 const UNREACHABLE_MESSAGE = 'Cannot reach the server. Check your connection.';
 const UNKNOWN_ERROR_MESSAGE = 'Something went wrong. Try again.';
@@ -42,6 +46,7 @@ const ERROR_MESSAGES = {
     'Too many codes were requested. Use your password or try again in an hour.',
   too_many_password_failures:
     'Too many wrong passwords. Use an e-mail code or wait 15 minutes.',
+  too_many_pest_entries: `An order can have ${MAX_PEST_ENTRY_COUNT} pest entries. Delete one to add another.`,
   too_many_photos: `An order can have ${MAX_PHOTO_COUNT} photos. Delete one to add another.`,
   too_many_pixels: 'The photo is larger than 50 megapixels.',
   too_many_points: `An order can have ${MAX_POINT_COUNT} points. Delete one to add another.`,
