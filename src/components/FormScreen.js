@@ -1,0 +1,55 @@
+import { useFormState } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import Banner from '../controls/Banner';
+import BottomBar from '../controls/BottomBar';
+import Button from '../controls/Button';
+import FieldError from '../controls/FieldError';
+import Screen from '../controls/Screen';
+import ScreenScrollView from '../controls/ScreenScrollView';
+import { SPACING } from '../themes/tokens';
+import ScreenHeader from './ScreenHeader';
+
+/** The layout of a form that useFormSubmission saves. An `isOnlineOnly` form bypasses the outbox. */
+const FormScreen = ({
+  title,
+  subtitle,
+  control,
+  submitLabel,
+  isOnlineOnly = false,
+  onSubmit,
+  children,
+}) => {
+  const { errors, isSubmitting } = useFormState({ control });
+  const isOnline = useSelector(state => state.sync.isOnline);
+  const hasErrors = Object.keys(errors).length > 0;
+
+  return (
+    <Screen>
+      <ScreenHeader title={title} subtitle={subtitle} />
+      <ScreenScrollView contentStyle={styles.content}>
+        {children}
+      </ScreenScrollView>
+      <BottomBar>
+        {isOnlineOnly && !isOnline && (
+          <Banner
+            isInline
+            tone="warning"
+            icon="wifi-off"
+            message="This needs a connection."
+          />
+        )}
+        {hasErrors && (
+          <FieldError
+            message={errors.root?.message ?? 'Check the marked fields.'}
+          />
+        )}
+        <Button label={submitLabel} isBusy={isSubmitting} onPress={onSubmit} />
+      </BottomBar>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({ content: { gap: SPACING.lg } });
+
+export default FormScreen;
