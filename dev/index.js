@@ -3,6 +3,7 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { createRoot } from 'react-dom/client';
 import { AppRegistry } from 'react-native';
 import App from '../App';
+import FakeDateTimePicker from './fakes/FakeDateTimePicker';
 import { createFakeServices } from './fakes/fakeServices';
 import { createSimulator } from './simulator/simulator';
 import SimulatorPanel from './simulator/SimulatorPanel';
@@ -30,6 +31,7 @@ async function startPreview() {
       fileStorage: createAsyncStorage('pestmark-files'),
       keychainStorage: createAsyncStorage('pestmark-keychain'),
     })),
+    dateTimePicker: { InlinePicker: FakeDateTimePicker },
   };
 
   AppRegistry.registerComponent('Preview', () => App);

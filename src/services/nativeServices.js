@@ -1,6 +1,7 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { getApiBaseUrl } from './apiBaseUrl';
 import { appState } from './appState';
+import { dateTimePicker } from './dateTimePicker';
 import { files } from './files';
 import { http } from './http';
 import { keychain } from './keychain';
@@ -12,6 +13,7 @@ export function createNativeServices() {
   return {
     apiBaseUrl,
     appState,
+    dateTimePicker,
     files,
     http,
     keychain,

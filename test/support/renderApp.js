@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import App from '../../App';
+import FakeDateTimePicker from '../../dev/fakes/FakeDateTimePicker';
 import { writeCurrentUser } from '../../src/store/deviceStorage';
 import { LICENSE, TECHNICIAN } from './factories';
 import { createTestPhone } from './testPhone';
@@ -30,6 +31,18 @@ export async function enterText(label, text) {
   await advanceTime(0);
 }
 
+export async function selectOption(label, optionName) {
+  await pressButton(new RegExp(`^${label}:`));
+  await pressElement('radio', optionName);
+}
+
+/** `text` is "YYYY-MM-DD", or "YYYY-MM-DD HH:mm" for a field with a time. */
+export async function pickDate(label, text) {
+  await pressButton(new RegExp(`^${label}:`));
+  await enterText('Picked date', text);
+  await pressButton('Done');
+}
+
 /**
  * Renders the whole app on an in-memory server that holds `serverData`. `user` is signed in,
  * unless it is null.
@@ -37,7 +50,10 @@ export async function enterText(label, text) {
 export async function renderApp({ user = TECHNICIAN, ...serverData } = {}) {
   const phone = await createTestPhone(serverData);
   const { server, simulator } = phone;
-  const services = { ...phone.services };
+  const services = {
+    ...phone.services,
+    dateTimePicker: { InlinePicker: FakeDateTimePicker },
+  };
   if (user) {
     await services.keychain.setCredentials({
       userId: user.id,

@@ -39,6 +39,13 @@ export default class Phone {
     await this.getByRole('radio', optionName).click();
   }
 
+  /** `text` is "YYYY-MM-DD", or "YYYY-MM-DD HH:mm" for a field with a time. */
+  async pickDate(label, text) {
+    await this.pressButton(new RegExp(`^${label}:`));
+    await this.enterText('Picked date', text);
+    await this.pressButton('Done');
+  }
+
   /** Sets simulator switches, such as `{ isOffline: true }`. */
   setConditions(conditions) {
     return this.page.evaluate(
