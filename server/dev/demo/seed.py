@@ -9,6 +9,7 @@ from dev.demo.attention import add_deletion_request, add_late_records, add_repor
 from dev.demo.branch import create_demo_branch
 from dev.demo.equipment import add_devices, build_products
 from dev.demo.orders import PENDING_ORDERS, add_order
+from dev.demo.repeat_visits import add_repeat_visits
 from dev.demo.treatments import add_active_fumigation, add_cleared_fumigation, add_heat_treatment
 
 
@@ -26,6 +27,7 @@ async def add_demo_data(session: AsyncSession, services: Services) -> None:
     branch = await create_demo_branch(session, services.media_storage, services.get_time())
     session.add_all(build_products(branch.coordinator.branch_id))
     await add_devices(branch)
+    await add_repeat_visits(branch)
     await add_cleared_fumigation(branch)
     await add_heat_treatment(branch)
     await add_active_fumigation(branch)
