@@ -31,7 +31,7 @@ def draw_marker(canvas: Canvas, x: float, y: float, radius: float, text: str, to
 
 
 def draw_level_marker(canvas: Canvas, x: float, y: float, level: int) -> None:
-    """Draw the marker through a form that is defined once: a report can have 1,800 of them."""
+    """Draw the marker through a form that is defined once: a report can have over 1,000."""
     form_name = f"level{level}"
     if not canvas.hasForm(form_name):
         bound = ceil(LEVEL_MARKER_RADIUS)

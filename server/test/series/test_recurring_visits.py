@@ -2,7 +2,8 @@ import asyncio
 
 import pytest
 
-from test.support.builders import build_mutation, build_patch, generate_id
+from test.support.builders import build_mutation, build_patch
+from test.support.order_client import OrderClient
 
 
 @pytest.fixture
@@ -34,15 +35,6 @@ async def first_visit(create_work_order, complete_work_order):
 async def second_visit(first_visit, list_pending):
     [visit] = await list_pending()
     return visit
-
-
-@pytest.fixture
-def add_follow_up(coordinator_client, first_visit):
-    async def add_follow_up(scheduled_at):
-        body = {"id": generate_id(), "scheduledAt": scheduled_at}
-        await coordinator_client.post_json(f"/work-orders/{first_visit['id']}/follow-up", body)
-
-    return add_follow_up
 
 
 def list_schedules(visits):
@@ -131,9 +123,9 @@ async def test_removing_the_interval_of_a_completed_visit_reaches_the_open_one(
 
 
 async def test_follow_up_on_another_day_does_not_end_the_series(
-    second_visit, add_follow_up, complete_work_order, list_pending
+    first_visit, second_visit, create_follow_up, complete_work_order, list_pending
 ):
-    await add_follow_up("2027-03-05T10:00:00Z")
+    await create_follow_up(first_visit, scheduledAt="2027-03-05T10:00:00Z")
 
     await complete_work_order(second_visit)
 
@@ -144,9 +136,9 @@ async def test_follow_up_on_another_day_does_not_end_the_series(
 
 
 async def test_follow_up_on_the_repeat_day_becomes_the_recurring_visit(
-    second_visit, add_follow_up, complete_work_order, list_pending
+    first_visit, second_visit, create_follow_up, complete_work_order, list_pending
 ):
-    await add_follow_up("2027-03-31T10:00:00Z")
+    await create_follow_up(first_visit, scheduledAt="2027-03-31T10:00:00Z")
 
     await complete_work_order(second_visit)
 
@@ -154,12 +146,38 @@ async def test_follow_up_on_the_repeat_day_becomes_the_recurring_visit(
 
 
 async def test_follow_ups_concurrent_with_complete_all_succeed(
-    second_visit, add_follow_up, complete_work_order, list_pending
+    first_visit, second_visit, create_follow_up, complete_work_order, list_pending
 ):
-    async def add_follow_ups():
+    async def create_follow_ups():
         for day in range(10, 20):
-            await add_follow_up(f"2027-03-{day}T10:00:00Z")
+            await create_follow_up(first_visit, scheduledAt=f"2027-03-{day}T10:00:00Z")
 
-    await asyncio.gather(add_follow_ups(), complete_work_order(second_visit))
+    await asyncio.gather(create_follow_ups(), complete_work_order(second_visit))
 
     assert len({visit["code"] for visit in await list_pending()}) == 11
+
+
+async def test_completing_a_reopened_visit_creates_no_second_visit(
+    technician_client,
+    coordinator_client,
+    first_visit,
+    second_visit,
+    fumigant_id,
+    update_work_order,
+    list_pending,
+    clock,
+):
+    await update_work_order(second_visit, repeatInterval=None)
+    await OrderClient(coordinator_client, first_visit).create_record(
+        "product-applications", productId=fumigant_id
+    )
+    order_client = OrderClient(technician_client, first_visit)
+    await order_client.post_command("aeration")
+    clock.advance_time(hours=1)
+    await order_client.create_record("readings", pointId=await order_client.create_record("points"))
+    await order_client.post_command("clearance")
+
+    response = await order_client.post_command("complete")
+
+    assert response.status_code == 200
+    assert len(await list_pending()) == 1
