@@ -3,8 +3,11 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { createRoot } from 'react-dom/client';
 import { AppRegistry } from 'react-native';
 import App from '../App';
+import { browserGallery } from './fakes/browserGallery';
 import FakeDateTimePicker from './fakes/FakeDateTimePicker';
+import { createFakePhotoCamera } from './fakes/fakePhotoCamera';
 import { createFakeServices } from './fakes/fakeServices';
+import { drawSitePicture } from './fakes/sitePicture';
 import { createSimulator } from './simulator/simulator';
 import SimulatorPanel from './simulator/SimulatorPanel';
 
@@ -27,10 +30,13 @@ async function startPreview() {
       simulator,
       apiBaseUrl: `http://${location.hostname}:${apiPort}`,
       fetch: request => fetch(request),
+      openSocket: url => new WebSocket(url),
       storage: createAsyncStorage('pestmark'),
       fileStorage: createAsyncStorage('pestmark-files'),
       keychainStorage: createAsyncStorage('pestmark-keychain'),
     })),
+    gallery: browserGallery,
+    PhotoCamera: createFakePhotoCamera(drawSitePicture),
     dateTimePicker: { InlinePicker: FakeDateTimePicker },
   };
 

@@ -1,5 +1,6 @@
 import { createFakeFiles } from './fakeFiles';
 import { createFakeHttp } from './fakeHttp';
+import { createFakeWebSocket, createSilentSocket } from './fakeWebSocket';
 import { createMemoryStorage } from './memoryStorage';
 
 function createFakeKeychain(storage) {
@@ -34,6 +35,7 @@ export async function createFakeServices({
   simulator,
   apiBaseUrl,
   fetch,
+  openSocket = createSilentSocket,
   storage = createMemoryStorage(),
   fileStorage = createMemoryStorage(),
   keychainStorage = createMemoryStorage(),
@@ -70,5 +72,6 @@ export async function createFakeServices({
         }),
     },
     storage: createFakeStorage(storage, simulator),
+    webSocket: createFakeWebSocket({ simulator, openSocket }),
   };
 }

@@ -1,8 +1,12 @@
+import { MAX_PHOTO_COUNT } from '../core/limits';
 import { isUnsent, isUpload } from '../core/outboxRules';
+import { countRemainingPhotos } from '../core/photos';
 import { putPhotoUris } from '../store/localDataSlice';
 import { selectAllEntries, selectScopeEntries } from '../store/outboxSelectors';
-import { getPhotoFileName, selectPhotoUri } from '../store/photoSelectors';
+import { getPhotoFileName, selectHasPhotoFile } from '../store/photoSelectors';
 import { StorageWriteError } from '../store/userStorage';
+import { selectWorkOrder } from '../store/workOrderSelectors';
+import CodedError from '../utils/CodedError';
 import { generateId } from '../utils/ids';
 
 /** Owns the user's photo files. They are addressed by name, because the directory can move. */
@@ -15,6 +19,7 @@ export function createPhotoController({
   getNowMs,
 }) {
   const directory = `photos/${store.getState().signedInUser.id}`;
+  const downloadsByPath = new Map();
   let isDownloading = false;
   let isStopped = false;
 
@@ -70,6 +75,13 @@ export function createPhotoController({
     height,
     caption = '',
   }) {
+    const { photos } = selectWorkOrder(store.getState(), workOrderId);
+    if (countRemainingPhotos(photos) === 0) {
+      throw new CodedError(
+        'too_many_photos',
+        `workOrderId=${workOrderId} already has ${MAX_PHOTO_COUNT} photos`,
+      );
+    }
     const id = generateId();
     try {
       await files.importFile(sourceUri, getPhotoPath(id));
@@ -106,12 +118,7 @@ export function createPhotoController({
     await outbox.dismissEntries(unsentEntries);
   }
 
-  /** @param {'content' | 'thumbnail'} variant */
-  async function downloadPhoto(photoId, variant) {
-    const fileName = getPhotoFileName(photoId, variant);
-    if (isStopped || store.getState().localData.photoUris[fileName]) {
-      return;
-    }
+  async function downloadFile(photoId, variant) {
     const path = getPhotoPath(photoId, variant);
     await files.downloadFile(
       api.getDownloadSource(`/photos/${photoId}/${variant}`),
@@ -120,19 +127,36 @@ export function createPhotoController({
     if (isStopped) {
       await files.deleteFile(path);
     } else {
-      registerFiles([fileName]);
+      registerFiles([getPhotoFileName(photoId, variant)]);
     }
   }
 
+  /**
+   * Concurrent calls for one file share one download.
+   *
+   * @param {'content' | 'thumbnail'} variant
+   */
+  async function downloadPhoto(photoId, variant) {
+    if (isStopped || selectHasPhotoFile(store.getState(), photoId, variant)) {
+      return;
+    }
+    const path = getPhotoPath(photoId, variant);
+    if (!downloadsByPath.has(path)) {
+      downloadsByPath.set(
+        path,
+        downloadFile(photoId, variant).finally(() =>
+          downloadsByPath.delete(path),
+        ),
+      );
+    }
+    await downloadsByPath.get(path);
+  }
+
   function listOfflineFiles({ plan, photos }) {
-    return photos.flatMap(({ id }) => {
-      if (id === plan?.backgroundPhotoId) {
-        return [{ id, variant: 'content' }];
-      }
-      return selectPhotoUri(store.getState(), id, 'thumbnail')
-        ? []
-        : [{ id, variant: 'thumbnail' }];
-    });
+    return photos.map(({ id }) => ({
+      id,
+      variant: id === plan?.backgroundPhotoId ? 'content' : 'thumbnail',
+    }));
   }
 
   /** Downloads the missing thumbnails and plan backgrounds. The next pull retries a failed one. */

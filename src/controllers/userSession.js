@@ -4,6 +4,7 @@ import { createUserStorage } from '../store/userStorage';
 import { loadUserStore } from '../store/userStore';
 import { generateId } from '../utils/ids';
 import { createEditController } from './editController';
+import { createLiveUpdateController } from './liveUpdateController';
 import { createOutbox } from './outbox';
 import { createPhotoController } from './photoController';
 import { createSiteDataController } from './siteDataController';
@@ -38,6 +39,7 @@ export async function openUserSession({ services, user, token }) {
     outbox,
     photos,
   });
+  const liveUpdates = createLiveUpdateController({ services, token, sync });
   await photos.loadFiles();
 
   /** Returns the phone's time, corrected by the offset of the last pull. */
@@ -52,10 +54,12 @@ export async function openUserSession({ services, user, token }) {
 
   function startSession() {
     sync.startSync();
+    liveUpdates.startLiveUpdates();
   }
 
   async function closeSession() {
     sync.stopSync();
+    liveUpdates.stopLiveUpdates();
     photos.stopDownloads();
     api.closeClient();
     // In series, so that edits that are already on their way to storage are kept.

@@ -16,6 +16,7 @@ const ERROR_MESSAGES = {
   email_in_use: 'Someone already uses this e-mail address.',
   file_missing:
     'The photo file is no longer on this phone. Take the photo again.',
+  gallery_failed: 'This photo could not be opened. Choose another one.',
   internal_error: 'The server had a problem. Try again in a moment.',
   invalid_code: 'This code is wrong or has expired.',
   invalid_input: 'The server did not accept one of the values.',

@@ -13,9 +13,18 @@ function createParentDirectory(path) {
   });
 }
 
+/** iOS refuses to move a file onto an existing one. */
+async function moveFile(absoluteSourcePath, path) {
+  await createParentDirectory(path);
+  if (await FileSystem.exists(getAbsolutePath(path))) {
+    await FileSystem.unlink(getAbsolutePath(path));
+  }
+  await FileSystem.moveFile(absoluteSourcePath, getAbsolutePath(path));
+}
+
 /** Every `path` is relative to the documents directory, which moves when iOS updates the app. */
 export const files = {
-  getUri: path => `file://${getAbsolutePath(path)}`,
+  getUri: path => encodeURI(`file://${getAbsolutePath(path)}`),
 
   hasFile: path => FileSystem.exists(getAbsolutePath(path)),
 
@@ -27,17 +36,14 @@ export const files = {
       : [];
   },
 
-  async importFile(sourceUri, path) {
-    await createParentDirectory(path);
-    await FileSystem.moveFile(sourceUri, getAbsolutePath(path));
-  },
+  /** The library takes paths, and does not decode the percent-encoding of a file URI. */
+  importFile: (sourceUri, path) =>
+    moveFile(decodeURIComponent(sourceUri.replace('file://', '')), path),
 
   /** The file appears at `path` only when it is complete. */
   async downloadFile({ url, headers }, path) {
-    const temporaryPath = `${FileSystem.CachesDirectoryPath}/${path.replaceAll(
-      '/',
-      '_',
-    )}`;
+    const temporaryName = path.replaceAll('/', '_');
+    const temporaryPath = `${FileSystem.CachesDirectoryPath}/${temporaryName}`;
     const { statusCode } = await FileSystem.downloadFile({
       fromUrl: url,
       toFile: temporaryPath,
@@ -48,6 +54,6 @@ export const files = {
     if (statusCode !== 200) {
       throw new Error(`The download of ${url} got status=${statusCode}`);
     }
-    await files.importFile(temporaryPath, path);
+    await moveFile(temporaryPath, path);
   },
 };

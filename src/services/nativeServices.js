@@ -3,10 +3,13 @@ import { getApiBaseUrl } from './apiBaseUrl';
 import { appState } from './appState';
 import { dateTimePicker } from './dateTimePicker';
 import { files } from './files';
+import { gallery } from './gallery';
 import { http } from './http';
 import { keychain } from './keychain';
 import { createNetwork } from './network';
 import { permissions } from './permissions';
+import PhotoCamera from './PhotoCamera';
+import { webSocket } from './webSocket';
 
 export function createNativeServices() {
   const apiBaseUrl = getApiBaseUrl();
@@ -15,10 +18,13 @@ export function createNativeServices() {
     appState,
     dateTimePicker,
     files,
+    gallery,
     http,
     keychain,
     network: createNetwork(apiBaseUrl),
     permissions,
+    PhotoCamera,
     storage: createAsyncStorage('pestmark'),
+    webSocket,
   };
 }

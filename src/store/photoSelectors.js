@@ -15,6 +15,13 @@ export function selectPhotoUri(state, photoId, preferredVariant) {
   );
 }
 
+/** The content also serves as the thumbnail. */
+export function selectHasPhotoFile(state, photoId, variant) {
+  return [variant, 'content'].some(
+    name => getPhotoFileName(photoId, name) in state.localData.photoUris,
+  );
+}
+
 export function selectUploadEntry(state, workOrderId, photoId) {
   return selectScopeEntries(state, workOrderId).find(
     entry => isUpload(entry) && entry.mutation.recordId === photoId,

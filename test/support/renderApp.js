@@ -1,9 +1,13 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import App from '../../App';
 import FakeDateTimePicker from '../../dev/fakes/FakeDateTimePicker';
+import { createFakePhotoCamera } from '../../dev/fakes/fakePhotoCamera';
 import { writeCurrentUser } from '../../src/store/deviceStorage';
-import { LICENSE, TECHNICIAN } from './factories';
+import { LICENSE, PHOTO_URI, TECHNICIAN } from './factories';
 import { createTestPhone } from './testPhone';
+
+/** What the camera and the gallery return. */
+export const IMAGE = { sourceUri: PHOTO_URI, width: 2048, height: 1536 };
 
 /** Advances the fake clock, and lets the promises and renders that it causes finish. */
 export function advanceTime(durationMs) {
@@ -52,6 +56,8 @@ export async function renderApp({ user = TECHNICIAN, ...serverData } = {}) {
   const { server, simulator } = phone;
   const services = {
     ...phone.services,
+    gallery: { pickImages: async () => [IMAGE] },
+    PhotoCamera: createFakePhotoCamera(() => IMAGE),
     dateTimePicker: { InlinePicker: FakeDateTimePicker },
   };
   if (user) {

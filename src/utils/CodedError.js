@@ -1,0 +1,8 @@
+/** A failure on the phone. Its `code` selects the text that the user sees. */
+export default class CodedError extends Error {
+  constructor(code, message) {
+    super(message);
+    this.name = 'CodedError';
+    this.code = code;
+  }
+}
