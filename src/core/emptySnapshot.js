@@ -12,6 +12,7 @@ export function buildEmptySnapshot(fields) {
     exposureTarget: null,
     underGasSince: null,
     aerationStartedAt: null,
+    lastAeratedAt: null,
     clearedAt: null,
     clearedBy: null,
     seriesId: null,

@@ -1,18 +1,13 @@
-"""Maintains a work order's under_gas_since, aeration_started_at, cleared_at and cleared_by."""
+"""Maintains a work order's under_gas_since, its aeration times, cleared_at and cleared_by."""
 
 from collections.abc import Sequence
 from datetime import datetime
-from http import HTTPStatus
 from uuid import UUID
 
-from sqlalchemy import func, or_, select
-
 from app.clearance import rules
-from app.context import Caller, RequestContext
+from app.context import Caller
 from app.errors import ConflictError, ForbiddenError
 from app.models import (
-    LateRecordState,
-    MutationLogEntry,
     ProductApplication,
     Reading,
     WorkOrder,
@@ -34,6 +29,7 @@ def start_aeration(*, work_order: WorkOrder, started_at: datetime) -> None:
             code="aeration_before_application",
         )
     work_order.aeration_started_at = started_at
+    work_order.last_aerated_at = max(started_at, work_order.last_aerated_at or started_at)
 
 
 def issue_clearance(caller: Caller, *, work_order: WorkOrder, issued_at: datetime) -> None:
@@ -137,44 +133,19 @@ def select_clearance_reading(
     return None if check.reason else check.reading
 
 
-async def check_readings_deletable(
-    context: RequestContext, *, work_order: WorkOrder, readings: Sequence[Reading]
-) -> None:
+def check_readings_deletable(*, work_order: WorkOrder, readings: Sequence[Reading]) -> None:
     limits = rules.list_gas_limits(work_order)
     has_high_reading = any(rules.is_above_limit(reading, limits) for reading in readings)
-    if has_high_reading and await find_last_aeration_time(context, work_order):
+    if has_high_reading and work_order.last_aerated_at:
         raise ConflictError(
             "A reading above the clearance limit cannot be deleted once aeration has begun",
             code="locked_by_aeration",
         )
 
 
-async def check_application_deletable(
-    context: RequestContext, *, work_order: WorkOrder, application: ProductApplication
-) -> None:
-    aeration_time = await find_last_aeration_time(context, work_order)
-    if aeration_time and application.applied_at <= aeration_time:
+def check_application_deletable(*, work_order: WorkOrder, application: ProductApplication) -> None:
+    if work_order.last_aerated_at and application.applied_at <= work_order.last_aerated_at:
         raise ConflictError(
             f"The application with id={application.id} cannot be deleted once aeration has begun",
             code="locked_by_aeration",
         )
-
-
-async def find_last_aeration_time(
-    context: RequestContext, work_order: WorkOrder
-) -> datetime | None:
-    """Another application resets aeration_started_at, which must not unlock earlier records."""
-    if work_order.aeration_started_at:
-        return work_order.aeration_started_at
-    is_applied = or_(
-        MutationLogEntry.status_code == HTTPStatus.OK.value,
-        MutationLogEntry.late_record_state == LateRecordState.ADDED,
-    )
-    times = await context.session.scalars(
-        select(func.max(MutationLogEntry.edited_at)).where(
-            MutationLogEntry.work_order_id == work_order.id,
-            MutationLogEntry.type == "aeration.start",
-            is_applied,
-        )
-    )
-    return times.one()

@@ -17,5 +17,6 @@ class HistoryEntry(ApiModel):
     author_name: str
     edited_at: datetime
     received_at: datetime
+    is_after_completion: bool = Field(description="Whether it arrived after the last Complete.")
     late_record_state: LateRecordState | None = Field(description="Null unless it arrived late.")
     late_record_code: str | None = Field(description="The error code that made it late.")

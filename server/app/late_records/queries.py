@@ -33,7 +33,7 @@ async def list_late_records(
         sort_column=MutationLogEntry.sequence,
         query=query,
     )
-    return await serialize_log_page(context, page)
+    return await serialize_log_page(context, page, work_order_id=work_order_id)
 
 
 async def get_late_photo(

@@ -109,6 +109,8 @@ class WorkOrder(BranchRecord, Patchable):
     # Set from a fumigant application until clearance.
     under_gas_since: Mapped[datetime | None]
     aeration_started_at: Mapped[datetime | None]
+    # Another application resets aeration_started_at but not this, so earlier records stay locked.
+    last_aerated_at: Mapped[datetime | None]
     cleared_at: Mapped[datetime | None]
     cleared_by: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
 

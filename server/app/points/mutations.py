@@ -66,7 +66,7 @@ class DeletePoint(FieldMutation):
         pest_entries = [item for item in work_order.pest_entries if item.point_id == self.record_id]
         if point is not None:
             check_record_owner(context.caller, point)
-        await check_readings_deletable(context, work_order=work_order, readings=readings)
+        check_readings_deletable(work_order=work_order, readings=readings)
 
         for reading in readings:
             remove_record(work_order, work_order.readings, reading.id)

@@ -56,9 +56,7 @@ class DeleteProductApplication(FieldMutation):
     async def apply(self, context: RequestContext, work_order: WorkOrder) -> None:
         fumigant_application = find_record(list_fumigant_applications(work_order), self.record_id)
         if fumigant_application:
-            await check_application_deletable(
-                context, work_order=work_order, application=fumigant_application
-            )
+            check_application_deletable(work_order=work_order, application=fumigant_application)
         delete_own_record(
             context.caller, work_order, work_order.product_applications, self.record_id
         )

@@ -55,7 +55,7 @@ class DeleteReading(FieldMutation):
             remove_record(work_order, work_order.readings, self.record_id)
             return
         check_record_owner(context.caller, reading)
-        await check_readings_deletable(context, work_order=work_order, readings=[reading])
+        check_readings_deletable(work_order=work_order, readings=[reading])
         remove_record(work_order, work_order.readings, reading.id)
         review_deleted_reading(work_order=work_order, reading=reading)
 

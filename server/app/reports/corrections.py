@@ -5,11 +5,9 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import func
-
 from app.context import RequestContext
-from app.history.service import select_log_entries
-from app.models import LateRecordState, MutationLogEntry, User
+from app.history.service import select_applied_entries, select_completion_sequence
+from app.models import MutationLogEntry, User
 
 
 @dataclass(frozen=True)
@@ -24,19 +22,12 @@ class Correction:
 
 async def load_corrections(context: RequestContext, *, work_order_id: UUID) -> list[Correction]:
     is_accepted = MutationLogEntry.error.is_(None)
-    applied_entries = select_log_entries(context.caller, work_order_id).where(
-        is_accepted | (MutationLogEntry.late_record_state == LateRecordState.ADDED)
-    )
-    completion_sequence = (
-        applied_entries.with_only_columns(func.max(MutationLogEntry.sequence))
-        .where(MutationLogEntry.type == "workOrder.complete")
-        .correlate(None)
-        .scalar_subquery()
-    )
+    applied_entries = select_applied_entries(context.caller, work_order_id)
+    completion_sequence = select_completion_sequence(context.caller, work_order_id)
     result = await context.session.execute(
         applied_entries.add_columns(User.display_name)
         .join(User)
-        .where(is_accepted, MutationLogEntry.sequence > completion_sequence)
+        .where(is_accepted, MutationLogEntry.sequence > completion_sequence.scalar_subquery())
         .order_by(MutationLogEntry.sequence)
     )
     rows = result.all()

@@ -46,6 +46,7 @@ class WorkOrder(PatchableSchema):
     exposure_target: ExposureTarget | None
     under_gas_since: datetime | None
     aeration_started_at: datetime | None
+    last_aerated_at: datetime | None
     cleared_at: datetime | None
     cleared_by: UUID | None
     series_id: UUID | None

@@ -334,6 +334,7 @@ def upgrade() -> None:
         ),
         sa.Column("under_gas_since", sa.DateTime(timezone=True), nullable=True),
         sa.Column("aeration_started_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("last_aerated_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("cleared_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("cleared_by", sa.Uuid(), nullable=True),
         sa.Column("series_id", sa.Uuid(), nullable=True),

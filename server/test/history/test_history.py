@@ -24,6 +24,14 @@ async def test_omits_a_rejected_change(coordinator_client, technician_client, wo
     assert [entry["type"] for entry in page["items"]] == ["workOrder.create"]
 
 
+async def test_marks_changes_after_completion(coordinator_client, completed_work_order):
+    await coordinator_client.patch_site_data(completed_work_order, areaM2=120)
+
+    page = await coordinator_client.get_json(build_history_path(completed_work_order), limit=3)
+
+    assert [entry["isAfterCompletion"] for entry in page["items"]] == [True, False, False]
+
+
 async def test_cursor_continues_within_one_push(coordinator_client, technician_client, work_order):
     patches = [build_patch(areaM2=area_m2) for area_m2 in (1, 2, 3, 4)]
     await technician_client.push_mutations(
