@@ -1,0 +1,102 @@
+import { StyleSheet, View } from 'react-native';
+import NoPestsButton from '../../../components/NoPestsButton';
+import PointMarker from '../../../components/PointMarker';
+import AppText from '../../../controls/AppText';
+import Button from '../../../controls/Button';
+import Card from '../../../controls/Card';
+import Divider from '../../../controls/Divider';
+import Icon from '../../../controls/Icon';
+import IconText from '../../../controls/IconText';
+import Touchable from '../../../controls/Touchable';
+import { describePests } from '../../../core/pestEntries';
+import {
+  describeFindings,
+  formatPointName,
+  formatShortPointName,
+} from '../../../core/points';
+import { listPointVisits } from '../../../core/previousVisits';
+import { SPACING } from '../../../themes/tokens';
+import { joinDetails } from '../../../utils/text';
+
+/** @param {{ summary: import('../../../core/points').PointSummary }} props */
+const PointCard = ({
+  workOrderId,
+  summary,
+  previousVisits,
+  isReadOnly,
+  onOpen,
+  onAddPest,
+}) => {
+  const { point, level, isChecked } = summary;
+  const findingsText = describeFindings(summary);
+  const [lastVisit] = listPointVisits(previousVisits, point);
+  const lastPests = describePests(lastVisit?.findings ?? []);
+  const lastTimeText = lastPests && `Last time: ${lastPests}`;
+
+  return (
+    <Card style={styles.card}>
+      <Touchable
+        aria-label={joinDetails([
+          formatPointName(point),
+          findingsText,
+          lastTimeText,
+        ])}
+        style={styles.summary}
+        onPress={onOpen}
+      >
+        <PointMarker number={point.order} level={level} isChecked={isChecked} />
+        <View style={styles.fill}>
+          <AppText variant="bodyStrong">{formatShortPointName(point)}</AppText>
+          {/* One line until a pest is found, so that "No pests" never changes the card's height. */}
+          <AppText
+            variant="secondary"
+            color={isChecked ? 'textPrimary' : 'textSecondary'}
+            numberOfLines={level > 0 ? undefined : 1}
+          >
+            {findingsText}
+          </AppText>
+          {Boolean(lastTimeText) && (
+            <IconText icon="history">{lastTimeText}</IconText>
+          )}
+        </View>
+        <Icon name="chevron-right" />
+      </Touchable>
+      {!isReadOnly && (
+        <>
+          <Divider />
+          <View style={styles.actions}>
+            <NoPestsButton
+              variant="text"
+              workOrderId={workOrderId}
+              point={point}
+              disabled={level !== null}
+              style={styles.fill}
+            />
+            <Button
+              variant="text"
+              icon="bug-outline"
+              label="Add pest"
+              aria-label={`Add pest at point ${point.order}`}
+              style={styles.fill}
+              onPress={onAddPest}
+            />
+          </View>
+        </>
+      )}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { gap: 0, padding: 0 },
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    padding: SPACING.md,
+  },
+  actions: { flexDirection: 'row' },
+  fill: { flex: 1 },
+});
+
+export default PointCard;
