@@ -2,6 +2,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import LicensePickerScreen from '../features/licensePicker/LicensePickerScreen';
+import PointDetailScreen from '../features/pointDetail/PointDetailScreen';
 import SignInScreen from '../features/signIn/SignInScreen';
 import SyncScreen from '../features/sync/SyncScreen';
 import WorkOrderListScreen from '../features/workOrderList/WorkOrderListScreen';
@@ -22,6 +23,7 @@ const MainStack = () => {
         <Stack.Screen name="LicensePicker" component={LicensePickerScreen} />
         <Stack.Screen name="WorkOrderList" component={WorkOrderListScreen} />
         <Stack.Screen name="WorkOrder" component={WorkOrderTabs} />
+        <Stack.Screen name="PointDetail" component={PointDetailScreen} />
         <Stack.Screen name="Sync" component={SyncScreen} />
         <Stack.Screen name="SignIn" component={SignInScreen} />
       </Stack.Group>

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import Screen from '../controls/Screen';
 import TabBar from '../controls/TabBar';
+import PestsScreen from '../features/pests/PestsScreen';
 import SiteScreen from '../features/site/SiteScreen';
 import WorkOrderActionBar from '../features/workOrder/controls/WorkOrderActionBar';
 import WorkOrderHeader from '../features/workOrder/controls/WorkOrderHeader';
@@ -52,6 +53,11 @@ const WorkOrderTabs = ({ route }) => {
           name="Site"
           component={SiteScreen}
           {...getTabProps('warehouse')}
+        />
+        <Tabs.Screen
+          name="Pests"
+          component={PestsScreen}
+          {...getTabProps('bug-outline')}
         />
       </Tabs.Navigator>
     </Screen>
