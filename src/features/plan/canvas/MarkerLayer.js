@@ -1,0 +1,94 @@
+import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useDerivedValue,
+} from 'react-native-reanimated';
+import {
+  calculateDistanceM,
+  getMidpoint,
+  hasPosition,
+  listEdges,
+} from '../../../core/planGeometry';
+import EdgeLabel from './EdgeLabel';
+import PlanPoint from './PlanPoint';
+import VertexHandle from './VertexHandle';
+
+/**
+ * Everything that keeps its size on screen. A pan moves this one view; its children follow only
+ * the zoom. They take primitive props, so that a save re-renders only what it changed.
+ */
+const MarkerLayer = ({
+  viewport,
+  dragPositions,
+  plan,
+  vertices,
+  summaries,
+  selectedId,
+  isEditingOutline,
+}) => {
+  const scale = useDerivedValue(() => viewport.get().scale);
+  const widthPx = useDerivedValue(
+    () => viewport.get().widthM * viewport.get().scale,
+  );
+  const heightPx = useDerivedValue(
+    () => viewport.get().heightM * viewport.get().scale,
+  );
+  const layer = useMemo(
+    () => ({ scale, widthPx, heightPx, dragPositions }),
+    [scale, widthPx, heightPx, dragPositions],
+  );
+  const animatedStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: viewport.get().x },
+      { translateY: viewport.get().y },
+    ],
+  }));
+
+  return (
+    <Animated.View
+      testID="plan-markers"
+      style={[StyleSheet.absoluteFill, animatedStyle]}
+    >
+      {listEdges(vertices).map(({ start, end }) => (
+        <EdgeLabel
+          key={start.id}
+          startId={start.id}
+          endId={end.id}
+          lengthM={calculateDistanceM(start, end, plan)}
+          layer={layer}
+          {...getMidpoint(start, end)}
+        />
+      ))}
+      {summaries
+        .filter(({ point }) => hasPosition(point))
+        .map(({ point, level, isChecked }) => (
+          <PlanPoint
+            key={point.id}
+            id={point.id}
+            x={point.x}
+            y={point.y}
+            number={point.order}
+            level={level}
+            isChecked={isChecked}
+            isSelected={point.id === selectedId}
+            layer={layer}
+          />
+        ))}
+      {isEditingOutline &&
+        vertices.map(({ id, x, y }, index) => (
+          <VertexHandle
+            key={id}
+            id={id}
+            x={x}
+            y={y}
+            isLast={index === vertices.length - 1}
+            isSelected={id === selectedId}
+            layer={layer}
+          />
+        ))}
+    </Animated.View>
+  );
+};
+
+export default MarkerLayer;

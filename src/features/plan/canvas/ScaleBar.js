@@ -1,0 +1,61 @@
+import { makeStyles } from '@rneui/themed';
+import { useState } from 'react';
+import { View } from 'react-native';
+import Animated, {
+  useAnimatedReaction,
+  useAnimatedStyle,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import AppText from '../../../controls/AppText';
+import { getScaleBarLengthM } from '../../../core/planGrid';
+import { MAX_BAR_FONT_SCALE, SPACING } from '../../../themes/tokens';
+import { formatLength } from '../planText';
+
+/** Re-renders only when the zoom reaches the next round length. */
+const ScaleBar = ({ viewport }) => {
+  const styles = useStyles();
+  const [lengthM, setLengthM] = useState(0);
+  const animatedStyle = useAnimatedStyle(() => ({
+    width: lengthM * viewport.get().scale,
+  }));
+
+  useAnimatedReaction(
+    () => getScaleBarLengthM(viewport.get().scale),
+    (newLengthM, previousLengthM) => {
+      if (newLengthM !== previousLengthM) {
+        scheduleOnRN(setLengthM, newLengthM);
+      }
+    },
+  );
+
+  return (
+    <View style={styles.container}>
+      {lengthM > 0 && (
+        <AppText
+          variant="tabSelected"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
+          {formatLength(lengthM)}
+        </AppText>
+      )}
+      <Animated.View style={[styles.bar, animatedStyle]} />
+    </View>
+  );
+};
+
+const useStyles = makeStyles(({ colors }) => ({
+  container: {
+    position: 'absolute',
+    left: SPACING.lg,
+    bottom: SPACING.md,
+    alignItems: 'center',
+  },
+  bar: {
+    height: 6,
+    borderWidth: 2,
+    borderTopWidth: 0,
+    borderColor: colors.textPrimary,
+  },
+}));
+
+export default ScaleBar;

@@ -1,0 +1,35 @@
+import { makeStyles } from '@rneui/themed';
+import { ScrollView } from 'react-native';
+import { SPACING } from '../../../themes/tokens';
+
+/** The strip under the canvas. With large text it scrolls, so that the canvas keeps its room. */
+const Panel = ({ children }) => {
+  const styles = useStyles();
+
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      style={styles.panel}
+      contentContainerStyle={styles.content}
+    >
+      {children}
+    </ScrollView>
+  );
+};
+
+const useStyles = makeStyles(({ colors }) => ({
+  panel: {
+    flexGrow: 0,
+    maxHeight: '45%',
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  content: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+  },
+}));
+
+export default Panel;

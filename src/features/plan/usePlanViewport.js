@@ -1,0 +1,86 @@
+import { useEffect, useState } from 'react';
+import { useSharedValue } from 'react-native-reanimated';
+import {
+  fitViewport,
+  getCanvasCenter,
+  projectPosition,
+  revealPosition,
+  zoomViewport,
+} from '../../core/planViewport';
+import { SPACING } from '../../themes/tokens';
+import { BUTTON_COLUMN_HEIGHT, BUTTON_PITCH } from './canvas/CanvasButtons';
+
+const UNMEASURED_CANVAS = { width: 0, height: 0 };
+// Half an edge label, which is centered on the plan's border at most.
+const MARGIN_X = SPACING.xxl;
+const MARGIN_Y = SPACING.xl;
+
+/** Fits the plan above the canvas buttons or beside them, whichever shows it larger. */
+function fitClearOfButtons(size, canvas) {
+  const margins = { left: MARGIN_X, top: MARGIN_Y };
+  const above = fitViewport(size, canvas, {
+    ...margins,
+    right: MARGIN_X,
+    bottom: MARGIN_Y + BUTTON_COLUMN_HEIGHT,
+  });
+  const beside = fitViewport(size, canvas, {
+    ...margins,
+    right: MARGIN_X + BUTTON_PITCH,
+    bottom: MARGIN_Y + BUTTON_PITCH,
+  });
+  return above.scale > beside.scale ? above : beside;
+}
+
+/**
+ * Holds the viewport in a shared value, and keeps `selectedItem` in sight. A panel that changes
+ * the canvas height does not move the plan, because the user may be aiming the next tap.
+ */
+const usePlanViewport = ({ widthM, heightM }, selectedItem) => {
+  const [canvas, setCanvas] = useState(UNMEASURED_CANVAS);
+  const viewport = useSharedValue(
+    fitClearOfButtons({ widthM, heightM }, canvas),
+  );
+  const { x, y } = selectedItem ?? {};
+
+  useEffect(() => {
+    const current = viewport.get();
+    const isSameSize =
+      current.widthM === widthM &&
+      current.heightM === heightM &&
+      current.canvas.width === canvas.width;
+    const resized = isSameSize
+      ? { ...current, canvas }
+      : fitClearOfButtons({ widthM, heightM }, canvas);
+    viewport.set(
+      x === undefined ? resized : revealPosition(resized, { x, y }, SPACING.md),
+    );
+  }, [viewport, canvas, widthM, heightM, x, y]);
+
+  const handleLayout = ({ nativeEvent }) => {
+    const { width, height } = nativeEvent.layout;
+    // A hidden tab can measure zero, and must keep its zoom.
+    if (width > 0) {
+      setCanvas({ width, height });
+    }
+  };
+
+  const zoomPlan = factor => {
+    const current = viewport.get();
+    viewport.set(
+      zoomViewport(
+        current,
+        factor,
+        selectedItem
+          ? projectPosition(selectedItem, current)
+          : getCanvasCenter(current),
+      ),
+    );
+  };
+
+  const fitPlan = () =>
+    viewport.set(fitClearOfButtons({ widthM, heightM }, canvas));
+
+  return { viewport, handleLayout, zoomPlan, fitPlan };
+};
+
+export default usePlanViewport;
