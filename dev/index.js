@@ -3,6 +3,7 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { createRoot } from 'react-dom/client';
 import { AppRegistry } from 'react-native';
 import App from '../App';
+import { downloadInBrowser } from './fakes/browserDownload';
 import { browserGallery } from './fakes/browserGallery';
 import FakeDateTimePicker from './fakes/FakeDateTimePicker';
 import { createFakePhotoCamera } from './fakes/fakePhotoCamera';
@@ -31,6 +32,7 @@ async function startPreview() {
       apiBaseUrl: `http://${location.hostname}:${apiPort}`,
       fetch: request => fetch(request),
       openSocket: url => new WebSocket(url),
+      onShare: downloadInBrowser,
       storage: createAsyncStorage('pestmark'),
       fileStorage: createAsyncStorage('pestmark-files'),
       keychainStorage: createAsyncStorage('pestmark-keychain'),

@@ -1,5 +1,6 @@
 import { createFakeFiles } from './fakeFiles';
 import { createFakeHttp } from './fakeHttp';
+import { createFakeShare } from './fakeShare';
 import { createFakeWebSocket, createSilentSocket } from './fakeWebSocket';
 import { createMemoryStorage } from './memoryStorage';
 
@@ -36,6 +37,7 @@ export async function createFakeServices({
   apiBaseUrl,
   fetch,
   openSocket = createSilentSocket,
+  onShare,
   storage = createMemoryStorage(),
   fileStorage = createMemoryStorage(),
   keychainStorage = createMemoryStorage(),
@@ -71,6 +73,7 @@ export async function createFakeServices({
           isInBackground: false,
         }),
     },
+    share: createFakeShare({ http, onShare }),
     storage: createFakeStorage(storage, simulator),
     webSocket: createFakeWebSocket({ simulator, openSocket }),
   };

@@ -3,6 +3,7 @@ import { isLicenseExpired } from '../../src/core/licenses';
 import { MAX_PHOTO_COUNT } from '../../src/core/limits';
 import { findById } from '../../src/utils/arrays';
 import { getCalendarDate } from '../../src/utils/dates';
+import { CLEARANCE_RULES } from './clearanceRules';
 import HttpError from './HttpError';
 
 const COORDINATOR_TYPES = [
@@ -10,6 +11,8 @@ const COORDINATOR_TYPES = [
   'license.update',
   'workOrder.cancel',
   'workOrder.create',
+  'workOrder.resolveProblem',
+  'workOrder.review',
   'workOrder.update',
 ];
 
@@ -20,6 +23,7 @@ function requireStatus(workOrder, expectedStatus) {
 }
 
 const RULES = {
+  ...CLEARANCE_RULES,
   'workOrder.cancel': ({ workOrder }) => requireStatus(workOrder, 'pending'),
   'workOrder.complete': ({ workOrder, data }) => {
     requireStatus(workOrder, 'in_progress');

@@ -1,3 +1,4 @@
+import { buildApplicationCopies } from '../../src/core/products';
 import { buildReferenceDataView } from '../../src/core/referenceDataView';
 import { buildWorkOrderView } from '../../src/core/workOrderView';
 import { findById } from '../../src/utils/arrays';
@@ -14,6 +15,18 @@ export function putWorkOrder(data, workOrder) {
   data.workOrders = [...others, { ...workOrder, code, version: generateId() }];
 }
 
+/** Returns what the API adds to the record that `mutation` creates. */
+export function buildServerFields({ data, user, workOrder, mutation }) {
+  if (mutation.type !== 'productApplication.create') {
+    return { createdBy: user.id };
+  }
+  return buildApplicationCopies({
+    product: findById(data.products, mutation.payload.productId),
+    applicator: findById(data.users, workOrder.assigneeId),
+    license: findById(data.licenses, workOrder.licenseId),
+  });
+}
+
 function applyMutation({ data, user, mutation }) {
   const workOrder = findById(data.workOrders, mutation.workOrderId);
   if (
@@ -25,7 +38,8 @@ function applyMutation({ data, user, mutation }) {
   }
   checkMutation({ data, user, workOrder, mutation });
 
-  const mutations = [{ ...mutation, localFields: { createdBy: user.id } }];
+  const localFields = buildServerFields({ data, user, workOrder, mutation });
+  const mutations = [{ ...mutation, localFields }];
   if (mutation.workOrderId) {
     putWorkOrder(data, buildWorkOrderView(workOrder, mutations));
   } else {

@@ -29,6 +29,9 @@ export const MUTATION_ROUTES = {
   'workOrder.cancel': ['POST', `${ORDER_PATH}/cancel`],
   'workOrder.complete': ['POST', `${ORDER_PATH}/complete`],
   'workOrder.create': ['POST', '/work-orders'],
+  'workOrder.reportProblem': ['POST', `${ORDER_PATH}/report-problem`],
+  'workOrder.resolveProblem': ['POST', `${ORDER_PATH}/resolve-problem`],
+  'workOrder.review': ['POST', `${ORDER_PATH}/review`],
   'workOrder.start': ['POST', `${ORDER_PATH}/start`],
   'workOrder.update': ['PATCH', ORDER_PATH],
 };

@@ -4,6 +4,8 @@ import Button from '../controls/Button';
 import Card from '../controls/Card';
 import LineChart from '../controls/LineChart';
 import RowGroup from '../controls/RowGroup';
+import { hasLockedReading } from '../core/clearance';
+import { getErrorMessage } from '../core/errorMessages';
 import { formatReading, getQuantityName } from '../core/quantities';
 import { canDeleteRecord } from '../core/workOrders';
 import useAction from '../hooks/useAction';
@@ -12,6 +14,8 @@ import useNow from '../hooks/useNow';
 import useReadOnlyReason from '../hooks/useReadOnlyReason';
 import useSession from '../hooks/useSession';
 import useUser from '../hooks/useUser';
+import useWorkOrder from '../hooks/useWorkOrder';
+import { showErrorToast } from '../utils/toasts';
 import ReadingRow from './ReadingRow';
 
 const INITIAL_ROW_COUNT = 4;
@@ -20,6 +24,10 @@ const PAGE_ROW_COUNT = 25;
 /** @param {{ readings: import('../api/schema').Reading[] }} props One quantity, oldest first. */
 const ReadingHistoryCard = ({ workOrderId, readings }) => {
   const { edits } = useSession();
+  const workOrder = useWorkOrder(workOrderId, [
+    'lastAeratedAt',
+    'productApplications',
+  ]);
   const user = useUser();
   const nowMs = useNow();
   const requestConfirmation = useConfirmation();
@@ -33,6 +41,10 @@ const ReadingHistoryCard = ({ workOrderId, readings }) => {
   }));
 
   const [handleDelete] = useAction(async reading => {
+    if (hasLockedReading(workOrder, [reading])) {
+      showErrorToast(getErrorMessage({ code: 'locked_by_aeration' }));
+      return;
+    }
     const isConfirmed = await requestConfirmation({
       title: 'Delete this reading?',
       message: `${formatReading(reading)} will be removed from this point.`,

@@ -5,6 +5,7 @@ import IconText from '../controls/IconText';
 import { getTreatmentIcon } from '../core/treatmentTypes';
 import useReferenceRecord from '../hooks/useReferenceRecord';
 import { SPACING } from '../themes/tokens';
+import UnderGasBanner from './UnderGasBanner';
 import WorkOrderStatusChip from './WorkOrderStatusChip';
 
 /**
@@ -40,6 +41,11 @@ const WorkOrderCard = ({
           {treatmentType.name}
         </IconText>
       )}
+      {workOrder.underGasSince && (
+        <View style={styles.notice}>
+          <UnderGasBanner isInline underGasSince={workOrder.underGasSince} />
+        </View>
+      )}
       {children}
     </Card>
   );
@@ -47,6 +53,7 @@ const WorkOrderCard = ({
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.xs },
+  notice: { marginTop: SPACING.xs },
   topRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

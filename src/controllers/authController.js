@@ -76,6 +76,7 @@ export function createAuthController(services, onChange) {
       await removeCurrentUser(storage);
       await createUserStorage(storage, user.id).clearServerData();
       await session.photos.deleteDownloadedFiles();
+      await session.sharing.deleteSharedFiles();
     } finally {
       onChange({ status: 'signedOut' });
     }

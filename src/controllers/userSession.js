@@ -7,6 +7,7 @@ import { createEditController } from './editController';
 import { createLiveUpdateController } from './liveUpdateController';
 import { createOutbox } from './outbox';
 import { createPhotoController } from './photoController';
+import { createShareController } from './shareController';
 import { createSiteDataController } from './siteDataController';
 import { createSyncController } from './sync/syncController';
 
@@ -40,6 +41,7 @@ export async function openUserSession({ services, user, token }) {
     photos,
   });
   const liveUpdates = createLiveUpdateController({ services, token, sync });
+  const sharing = createShareController({ api, share: services.share });
   await photos.loadFiles();
 
   /** Returns the phone's time, corrected by the offset of the last pull. */
@@ -75,6 +77,7 @@ export async function openUserSession({ services, user, token }) {
     siteData,
     photos,
     sync,
+    sharing,
     getNowMs,
     savePreference,
     startSession,

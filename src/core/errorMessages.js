@@ -2,6 +2,7 @@ import {
   MAX_PEST_ENTRY_COUNT,
   MAX_PHOTO_COUNT,
   MAX_POINT_COUNT,
+  MAX_PRODUCT_APPLICATION_COUNT,
 } from './limits';
 
 const UNREACHABLE_MESSAGE = 'Cannot reach the server. Check your connection.';
@@ -9,10 +10,15 @@ const UNKNOWN_ERROR_MESSAGE = 'Something went wrong. Try again.';
 
 /** The user's words for each error code of the server, the API client and phone storage. */
 const ERROR_MESSAGES = {
+  aeration_before_application:
+    'A fumigant was applied after this. Start aeration again.',
   assignee_inactive: 'This person is deactivated. Choose someone else.',
+  clearance_blocked:
+    'The site did not meet the conditions for clearance. Check the treatment record.',
   content_too_large: 'This is too large to send.',
   coordinator_only: 'Only a coordinator can do this.',
   corrupt_image: 'The photo file is damaged. Take the photo again.',
+  download_forbidden: 'You no longer have access to this. Ask your branch.',
   email_in_use: 'Someone already uses this e-mail address.',
   file_missing:
     'The photo file is no longer on this phone. Take the photo again.',
@@ -30,11 +36,16 @@ const ERROR_MESSAGES = {
   license_expires_before_visit:
     'This license expires before the scheduled date.',
   license_not_held: 'This license belongs to someone else.',
+  locked_by_aeration:
+    'Aeration has begun, so this stays on the gas record. Measure again instead.',
   media_storage_unavailable: 'The server cannot store photos right now.',
   network_error: UNREACHABLE_MESSAGE,
   not_found: 'This no longer exists on the server.',
+  not_license_holder:
+    'Only the holder of this order’s license can issue clearance.',
   not_record_owner:
     'Only the person who added this, or a coordinator, can delete it.',
+  not_under_gas: 'No fumigant is recorded on this order.',
   record_deleted: 'This was deleted on another phone.',
   record_not_found:
     'The point or photo that this belongs to has not reached the server.',
@@ -51,6 +62,7 @@ const ERROR_MESSAGES = {
   too_many_photos: `An order can have ${MAX_PHOTO_COUNT} photos. Delete one to add another.`,
   too_many_pixels: 'The photo is larger than 50 megapixels.',
   too_many_points: `An order can have ${MAX_POINT_COUNT} points. Delete one to add another.`,
+  too_many_product_applications: `An order can have ${MAX_PRODUCT_APPLICATION_COUNT} product records.`,
   unknown_reference: 'This refers to something that your branch does not have.',
   unsupported_image: 'This file is not a JPEG, PNG or WebP photo.',
   work_order_cancelled: 'Your branch cancelled this order.',

@@ -1,5 +1,6 @@
 import { addRecord, patchRecord, removeRecord } from './collectionReducers';
 import { buildEmptySnapshot } from './emptySnapshot';
+import { countIncludedMutations, updateGasState } from './gasState';
 import { applyPatch } from './patches';
 
 export const DEFAULT_PLAN = {
@@ -11,7 +12,7 @@ export const DEFAULT_PLAN = {
 
 const REDUCERS = {
   'workOrder.create': view => view,
-  'workOrder.update': (view, { payload }) => applyPatch(view, payload),
+  'workOrder.update': updateWorkOrder,
   'workOrder.start': (view, { editedAt }) =>
     changeStatus(view, 'pending', {
       status: 'in_progress',
@@ -24,6 +25,16 @@ const REDUCERS = {
     }),
   'workOrder.cancel': view =>
     changeStatus(view, 'pending', { status: 'cancelled' }),
+  'workOrder.reportProblem': (view, { payload, editedAt }) => ({
+    ...view,
+    problemReason: payload.reason,
+    problemReportedAt: editedAt,
+  }),
+  'workOrder.resolveProblem': clearProblem,
+  'workOrder.review': (view, { editedAt }) =>
+    changeStatus(view, 'completed', {
+      reviewedAt: view.reviewedAt ?? editedAt,
+    }),
   'siteData.update': (view, { payload }) => ({
     ...view,
     siteData: applyPatch(view.siteData, payload),
@@ -47,6 +58,13 @@ const REDUCERS = {
     addRecord(view, 'treatmentRuns', mutation),
   'treatmentRun.update': (view, mutation) =>
     patchRecord(view, 'treatmentRuns', mutation),
+  'productApplication.create': (view, mutation) =>
+    addRecord(view, 'productApplications', mutation),
+  'productApplication.delete': (view, mutation) =>
+    removeRecord(view, 'productApplications', mutation),
+  // These change only the gas state.
+  'aeration.start': view => view,
+  'clearance.issue': view => view,
 };
 
 /**
@@ -64,10 +82,29 @@ export function buildWorkOrderView(snapshot, mutations) {
   if (!snapshot && !creation) {
     return null;
   }
-  return mutations.reduce(
-    (view, mutation) => REDUCERS[mutation.type](view, mutation),
-    snapshot ?? buildEmptySnapshot(creation.payload),
-  );
+  const initialView = snapshot ?? buildEmptySnapshot(creation.payload);
+  const includedCount = countIncludedMutations(initialView, mutations);
+  return mutations.reduce((previousView, mutation, index) => {
+    const view = REDUCERS[mutation.type](previousView, mutation);
+    return index < includedCount
+      ? view
+      : updateGasState(view, mutation, previousView);
+  }, initialView);
+}
+
+/** Reassigning or rescheduling resolves a reported problem. */
+function updateWorkOrder(view, { payload }) {
+  const updatedView = applyPatch(view, payload);
+  const isReassigned = updatedView.assigneeId !== view.assigneeId;
+  const isRescheduled =
+    Date.parse(updatedView.scheduledAt) !== Date.parse(view.scheduledAt);
+  return isReassigned || isRescheduled
+    ? clearProblem(updatedView)
+    : updatedView;
+}
+
+function clearProblem(view) {
+  return { ...view, problemReason: null, problemReportedAt: null };
 }
 
 function changeStatus(view, expectedStatus, changes) {

@@ -1,4 +1,5 @@
 import { useStore } from 'react-redux';
+import { hasLockedReading } from '../core/clearance';
 import { getErrorMessage } from '../core/errorMessages';
 import { summarizePoints } from '../core/points';
 import { canDeleteRecord } from '../core/workOrders';
@@ -32,11 +33,16 @@ const useDeletePoint = workOrderId => {
   const saveEdit = useSaveEdit();
 
   return async pointId => {
-    const summary = summarizePoints(
-      selectWorkOrder(store.getState(), workOrderId),
-    ).find(({ point }) => point.id === pointId);
+    const workOrder = selectWorkOrder(store.getState(), workOrderId);
+    const summary = summarizePoints(workOrder).find(
+      ({ point }) => point.id === pointId,
+    );
     if (!canDeleteRecord(summary.point, user)) {
       showErrorToast(getErrorMessage({ code: 'not_record_owner' }));
+      return false;
+    }
+    if (hasLockedReading(workOrder, summary.readings)) {
+      showErrorToast(getErrorMessage({ code: 'locked_by_aeration' }));
       return false;
     }
     const isConfirmed = await requestConfirmation({

@@ -9,6 +9,7 @@ import { keychain } from './keychain';
 import { createNetwork } from './network';
 import { permissions } from './permissions';
 import PhotoCamera from './PhotoCamera';
+import { share } from './share';
 import { webSocket } from './webSocket';
 
 export function createNativeServices() {
@@ -24,6 +25,7 @@ export function createNativeServices() {
     network: createNetwork(apiBaseUrl),
     permissions,
     PhotoCamera,
+    share,
     storage: createAsyncStorage('pestmark'),
     webSocket,
   };

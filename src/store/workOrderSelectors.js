@@ -1,5 +1,6 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { replaceEqualDeep } from '@tanstack/react-query';
+import { applyRejectedGasRecords } from '../core/gasState';
 import {
   BRANCH_SCOPE,
   isPendingCompletion,
@@ -41,10 +42,13 @@ export const selectWorkOrder = createSelector(
     const isCompletionPending =
       entries.some(isPendingCompletion) &&
       (!snapshot || isWorkOrderOpen(snapshot));
+    const rejectedMutations = entries
+      .filter(entry => entry.state === 'rejected')
+      .map(entry => entry.mutation);
     lastViews.set(
       view.id,
       replaceEqualDeep(lastViews.get(view.id), {
-        ...view,
+        ...applyRejectedGasRecords(view, rejectedMutations),
         isRemoved,
         isCompletionPending,
       }),
@@ -53,7 +57,18 @@ export const selectWorkOrder = createSelector(
   },
 );
 
-/** Returns the user's open work orders by scheduled date. Compare the result shallowly. */
+function isOwnOpenWorkOrder(workOrder, userId) {
+  return (
+    workOrder.assigneeId === userId &&
+    !workOrder.isRemoved &&
+    isWorkOrderOpen({ status: getConfirmedStatus(workOrder) })
+  );
+}
+
+/**
+ * Returns the user's open work orders by scheduled date, and any other that their rejected records
+ * leave under gas. Compare the result shallowly.
+ */
 export function selectOwnOpenWorkOrders(state) {
   const scopes = new Set([
     ...Object.keys(state.serverData.snapshots),
@@ -62,12 +77,11 @@ export function selectOwnOpenWorkOrders(state) {
   scopes.delete(BRANCH_SCOPE);
   return [...scopes]
     .map(workOrderId => selectWorkOrder(state, workOrderId))
+    .filter(Boolean)
     .filter(
       workOrder =>
-        workOrder?.assigneeId === state.signedInUser.id && !workOrder.isRemoved,
-    )
-    .filter(workOrder =>
-      isWorkOrderOpen({ status: getConfirmedStatus(workOrder) }),
+        workOrder.hasRejectedGasRecord ||
+        isOwnOpenWorkOrder(workOrder, state.signedInUser.id),
     )
     .sort((a, b) => Date.parse(a.scheduledAt) - Date.parse(b.scheduledAt));
 }
