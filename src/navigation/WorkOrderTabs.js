@@ -2,10 +2,13 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import Screen from '../controls/Screen';
 import TabBar from '../controls/TabBar';
 import PestsScreen from '../features/pests/PestsScreen';
+import PlanScreen from '../features/plan/PlanScreen';
 import SiteScreen from '../features/site/SiteScreen';
 import WorkOrderActionBar from '../features/workOrder/controls/WorkOrderActionBar';
 import WorkOrderHeader from '../features/workOrder/controls/WorkOrderHeader';
 import InfoScreen from '../features/workOrder/InfoScreen';
+import useReferenceRecord from '../hooks/useReferenceRecord';
+import useWorkOrder from '../hooks/useWorkOrder';
 
 const Tabs = createBottomTabNavigator();
 
@@ -31,6 +34,8 @@ function renderTabBar(tabBarProps) {
 
 const WorkOrderTabs = ({ route }) => {
   const { workOrderId } = route.params;
+  const { treatmentTypeId } = useWorkOrder(workOrderId, ['treatmentTypeId']);
+  const treatmentType = useReferenceRecord('treatmentTypes', treatmentTypeId);
   const getTabProps = icon => ({
     initialParams: { workOrderId },
     options: { icon },
@@ -54,6 +59,13 @@ const WorkOrderTabs = ({ route }) => {
           component={SiteScreen}
           {...getTabProps('warehouse')}
         />
+        {treatmentType.requiresPlan && (
+          <Tabs.Screen
+            name="Plan"
+            component={PlanScreen}
+            {...getTabProps('floor-plan')}
+          />
+        )}
         <Tabs.Screen
           name="Pests"
           component={PestsScreen}
