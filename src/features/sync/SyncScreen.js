@@ -10,30 +10,18 @@ import useSyncNow from '../../hooks/useSyncNow';
 import { selectAllEntries } from '../../store/outboxSelectors';
 import SyncStatusCard from './controls/SyncStatusCard';
 import OutboxEntryCard from './items/OutboxEntryCard';
+import RejectedGroupCard from './items/RejectedGroupCard';
+import { buildSyncRows } from './syncRows';
 
-const SECTION_TITLES = {
-  rejected: 'Not accepted',
-  failed: 'Failed photos',
-  pending: 'Waiting',
-};
-
-function buildRows(entries) {
-  return Object.entries(SECTION_TITLES).flatMap(([state, title]) => {
-    const rows = entries
-      .filter(entry => entry.state === state)
-      .map(entry => ({ key: entry.mutation.mutationId, entry }));
-    return rows.length > 0
-      ? [{ key: state, title: `${title} (${rows.length})` }, ...rows]
-      : [];
-  });
-}
-
-function renderRow({ item: { title, entry } }) {
-  return entry ? (
-    <OutboxEntryCard entry={entry} />
-  ) : (
-    <SectionTitle>{title}</SectionTitle>
-  );
+function renderRow({ item: row }) {
+  switch (row.type) {
+    case 'title':
+      return <SectionTitle>{row.title}</SectionTitle>;
+    case 'group':
+      return <RejectedGroupCard entries={row.entries} />;
+    default:
+      return <OutboxEntryCard entry={row.entry} />;
+  }
 }
 
 const SyncScreen = ({ navigation }) => {
@@ -45,9 +33,9 @@ const SyncScreen = ({ navigation }) => {
     <Screen>
       <Header title="Sync" onBack={() => navigation.goBack()} />
       <ScreenList
-        data={buildRows(entries)}
+        data={buildSyncRows(entries)}
         keyExtractor={row => row.key}
-        getItemType={row => row.entry?.state ?? 'title'}
+        getItemType={row => row.entry?.state ?? row.type}
         renderItem={renderRow}
         ListHeaderComponent={SyncStatusCard}
         ListEmptyComponent={

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import AppText from '../../../controls/AppText';
 import Banner from '../../../controls/Banner';
 import Button from '../../../controls/Button';
@@ -7,52 +7,48 @@ import ButtonRow from '../../../controls/ButtonRow';
 import Card from '../../../controls/Card';
 import { getErrorMessage } from '../../../core/errorMessages';
 import { describeMutation } from '../../../core/mutationDescriptions';
-import { isPending } from '../../../core/outboxRules';
-import useAction from '../../../hooks/useAction';
-import useConfirmation from '../../../hooks/useConfirmation';
+import { isPending, isUpload } from '../../../core/outboxRules';
 import useSession from '../../../hooks/useSession';
 import useWorkOrder from '../../../hooks/useWorkOrder';
+import { SPACING } from '../../../themes/tokens';
 import { formatDateTime } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
+import UploadThumbnail from '../controls/UploadThumbnail';
+import useEntryActions from '../useEntryActions';
 
 /** @param {{ entry: import('../../../core/outboxRules').OutboxEntry }} props */
 const OutboxEntryCard = ({ entry }) => {
-  const { outbox, getNowMs } = useSession();
-  const requestConfirmation = useConfirmation();
+  const { getNowMs } = useSession();
   const workOrder = useWorkOrder(entry.mutation.workOrderId, [
     'code',
     'clientName',
   ]);
   const { title, detail } = describeMutation(entry.mutation);
-
-  const [handleResend] = useAction(() => outbox.resendEntries([entry]));
-  const [handleDismiss] = useAction(async () => {
-    const isConfirmed = await requestConfirmation({
-      title: 'Dismiss this change?',
-      message: `“${joinDetails([
-        title,
-        detail,
-      ])}” will be removed from this phone and not sent again.`,
-      confirmLabel: 'Dismiss change',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await outbox.dismissEntries([entry]);
-    }
+  const description = joinDetails([title, detail]);
+  const { handleResend, handleDismiss } = useEntryActions([entry], {
+    title: 'Dismiss this change?',
+    message: `“${description}” will be removed from this phone and not sent again.`,
+    confirmLabel: 'Dismiss change',
   });
+  const { recordId } = entry.mutation;
 
   return (
     <Card>
-      <View>
-        <AppText variant="bodyStrong">{title}</AppText>
-        {detail !== '' && <AppText selectable>{detail}</AppText>}
-        <AppText variant="secondary" color="textSecondary">
-          {joinDetails([
-            workOrder?.code,
-            workOrder?.clientName,
-            formatDateTime(entry.mutation.editedAt, getNowMs()),
-          ])}
-        </AppText>
+      <View style={styles.header}>
+        {isUpload(entry) && (
+          <UploadThumbnail key={recordId} photoId={recordId} />
+        )}
+        <View style={styles.text}>
+          <AppText variant="bodyStrong">{title}</AppText>
+          {detail !== '' && <AppText selectable>{detail}</AppText>}
+          <AppText variant="secondary" color="textSecondary">
+            {joinDetails([
+              workOrder?.code,
+              workOrder?.clientName,
+              formatDateTime(entry.mutation.editedAt, getNowMs()),
+            ])}
+          </AppText>
+        </View>
       </View>
       {!isPending(entry) && (
         <>
@@ -75,5 +71,10 @@ const OutboxEntryCard = ({ entry }) => {
     </Card>
   );
 };
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  text: { flex: 1 },
+});
 
 export default memo(OutboxEntryCard);
