@@ -3,6 +3,9 @@ import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import LicensePickerScreen from '../features/licensePicker/LicensePickerScreen';
 import PointDetailScreen from '../features/pointDetail/PointDetailScreen';
+import DisplayNameFormScreen from '../features/profile/DisplayNameFormScreen';
+import PasswordFormScreen from '../features/profile/PasswordFormScreen';
+import ProfileScreen from '../features/profile/ProfileScreen';
 import SignInScreen from '../features/signIn/SignInScreen';
 import SyncScreen from '../features/sync/SyncScreen';
 import WorkOrderListScreen from '../features/workOrderList/WorkOrderListScreen';
@@ -24,6 +27,12 @@ const MainStack = () => {
         <Stack.Screen name="WorkOrderList" component={WorkOrderListScreen} />
         <Stack.Screen name="WorkOrder" component={WorkOrderTabs} />
         <Stack.Screen name="PointDetail" component={PointDetailScreen} />
+        <Stack.Screen name="Profile" component={ProfileScreen} />
+        <Stack.Screen
+          name="DisplayNameForm"
+          component={DisplayNameFormScreen}
+        />
+        <Stack.Screen name="PasswordForm" component={PasswordFormScreen} />
         <Stack.Screen name="Sync" component={SyncScreen} />
         <Stack.Screen name="SignIn" component={SignInScreen} />
       </Stack.Group>

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import Screen from '../controls/Screen';
 import TabBar from '../controls/TabBar';
 import PestsScreen from '../features/pests/PestsScreen';
+import PhotosScreen from '../features/photos/PhotosScreen';
 import PlanScreen from '../features/plan/PlanScreen';
 import SiteScreen from '../features/site/SiteScreen';
 import WorkOrderActionBar from '../features/workOrder/controls/WorkOrderActionBar';
@@ -58,6 +59,11 @@ const WorkOrderTabs = ({ route }) => {
           name="Site"
           component={SiteScreen}
           {...getTabProps('warehouse')}
+        />
+        <Tabs.Screen
+          name="Photos"
+          component={PhotosScreen}
+          {...getTabProps('camera-outline')}
         />
         {treatmentType.requiresPlan && (
           <Tabs.Screen
