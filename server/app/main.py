@@ -1,9 +1,12 @@
+import sys
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
+from pydantic import ValidationError
 from pydantic.alias_generators import to_camel
+from uvicorn.config import STARTUP_FAILURE
 
 from app.adapters.job_queue import CeleryJobQueue
 from app.adapters.media_storage import DiskMediaStorage
@@ -66,4 +69,10 @@ def create_production_services(settings: AdapterSettings) -> Services:
 
 def create_production_app() -> FastAPI:
     """The factory for `uvicorn --factory app.main:create_production_app`."""
-    return create_app(Settings(), create_production_services(AdapterSettings()))
+    try:
+        settings, adapter_settings = Settings(), AdapterSettings()
+    except ValidationError as error:
+        print(error, file=sys.stderr)
+        # With any other exit code, `uvicorn --workers` restarts the process forever.
+        sys.exit(STARTUP_FAILURE)
+    return create_app(settings, create_production_services(adapter_settings))

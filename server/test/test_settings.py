@@ -1,5 +1,6 @@
 import pytest
 from pydantic import ValidationError
+from uvicorn.config import STARTUP_FAILURE
 
 from app.main import create_production_app
 from app.settings import AdapterSettings
@@ -13,18 +14,23 @@ def environment(monkeypatch):
     monkeypatch.delenv("SECRET_KEY", raising=False)
 
 
-def test_server_refuses_a_missing_secret_key():
-    with pytest.raises(ValidationError, match="secret_key"):
+def test_server_refuses_a_missing_secret_key(capsys):
+    with pytest.raises(SystemExit) as exit_info:
         create_production_app()
 
+    assert exit_info.value.code == STARTUP_FAILURE
+    assert "secret_key" in capsys.readouterr().err
 
-def test_server_refuses_a_short_secret_key_without_printing_it(monkeypatch):
+
+def test_server_refuses_a_short_secret_key_without_printing_it(monkeypatch, capsys):
     monkeypatch.setenv("SECRET_KEY", SHORT_SECRET_KEY)
 
-    with pytest.raises(ValidationError, match="at least 32") as error_info:
+    with pytest.raises(SystemExit):
         create_production_app()
 
-    assert SHORT_SECRET_KEY not in str(error_info.value)
+    output = capsys.readouterr().err
+    assert "at least 32" in output
+    assert SHORT_SECRET_KEY not in output
 
 
 def test_server_refuses_a_mail_sender_without_an_address(tmp_path):
