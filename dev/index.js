@@ -7,6 +7,7 @@ import { downloadInBrowser } from './fakes/browserDownload';
 import { browserGallery } from './fakes/browserGallery';
 import FakeDateTimePicker from './fakes/FakeDateTimePicker';
 import { createFakePhotoCamera } from './fakes/fakePhotoCamera';
+import FakeQrScanner from './fakes/FakeQrScanner';
 import { createFakeServices } from './fakes/fakeServices';
 import { drawSitePicture } from './fakes/sitePicture';
 import { createSimulator } from './simulator/simulator';
@@ -39,6 +40,7 @@ async function startPreview() {
     })),
     gallery: browserGallery,
     PhotoCamera: createFakePhotoCamera(drawSitePicture),
+    QrScanner: FakeQrScanner,
     dateTimePicker: { InlinePicker: FakeDateTimePicker },
   };
 

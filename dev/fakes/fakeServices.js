@@ -1,3 +1,4 @@
+import { createFakeBluetooth } from './fakeBluetooth';
 import { createFakeFiles } from './fakeFiles';
 import { createFakeHttp } from './fakeHttp';
 import { createFakeShare } from './fakeShare';
@@ -52,11 +53,18 @@ export async function createFakeServices({
           listener(!value),
         ),
     },
+    bluetooth: createFakeBluetooth(simulator),
     files: await createFakeFiles({
       storage: createFakeStorage(fileStorage, simulator),
       http,
     }),
     http,
+    keepAwake: {
+      acquireLock() {
+        simulator.setState({ isScreenKeptAwake: true });
+        return () => simulator.setState({ isScreenKeptAwake: false });
+      },
+    },
     keychain: createFakeKeychain(keychainStorage),
     network: {
       subscribe: listener =>
@@ -75,6 +83,7 @@ export async function createFakeServices({
     },
     share: createFakeShare({ http, onShare }),
     storage: createFakeStorage(storage, simulator),
+    vibration: { vibrate: () => simulator.setState({ hasVibrated: true }) },
     webSocket: createFakeWebSocket({ simulator, openSocket }),
   };
 }

@@ -3,6 +3,7 @@ import { isLicenseExpired } from '../../src/core/licenses';
 import { MAX_PHOTO_COUNT } from '../../src/core/limits';
 import { findById } from '../../src/utils/arrays';
 import { getCalendarDate } from '../../src/utils/dates';
+import { computeUuidV5 } from '../../src/utils/uuidV5';
 import { CLEARANCE_RULES } from './clearanceRules';
 import HttpError from './HttpError';
 
@@ -22,7 +23,30 @@ function requireStatus(workOrder, expectedStatus) {
   }
 }
 
+function requireReference(records, id) {
+  if (!findById(records, id)) {
+    throw new HttpError(422, 'unknown_reference');
+  }
+}
+
 const RULES = {
+  'device.create': ({ data, mutation: { payload } }) => {
+    if (payload.id !== computeUuidV5(data.branch.id, payload.serial)) {
+      throw new HttpError(422, 'invalid_device_id');
+    }
+  },
+  'reading.create': ({ data, mutation: { payload } }) => {
+    if (payload.deviceId) {
+      requireReference(data.devices, payload.deviceId);
+    }
+  },
+  'treatmentRun.create': ({ workOrder, data, mutation: { payload } }) => {
+    if (workOrder.status === 'pending') {
+      throw new HttpError(409, 'invalid_status');
+    }
+    requireReference(data.devices, payload.deviceId);
+    requireReference(data.treatmentProfiles, payload.profileId);
+  },
   ...CLEARANCE_RULES,
   'workOrder.cancel': ({ workOrder }) => requireStatus(workOrder, 'pending'),
   'workOrder.complete': ({ workOrder, data }) => {

@@ -1,5 +1,5 @@
 import { useSyncExternalStore } from 'react';
-import { SIMULATOR_SWITCHES } from './simulator';
+import { SIMULATOR_ACTIONS, SIMULATOR_SWITCHES } from './simulator';
 
 const SimulatorPanel = ({ simulator }) => {
   const state = useSyncExternalStore(
@@ -25,6 +25,17 @@ const SimulatorPanel = ({ simulator }) => {
               {label}
             </label>
           ))}
+          {Object.entries(SIMULATOR_ACTIONS[section] ?? {}).map(
+            ([name, label]) => (
+              <button
+                key={name}
+                type="button"
+                onClick={() => simulator.setState({ [name]: true })}
+              >
+                {label}
+              </button>
+            ),
+          )}
         </fieldset>
       ))}
     </>

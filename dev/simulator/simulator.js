@@ -9,6 +9,20 @@ export const SIMULATOR_SWITCHES = {
     isCameraDenied: 'Camera denied',
     isBluetoothDenied: 'Bluetooth denied',
   },
+  Devices: {
+    isBluetoothOff: 'Bluetooth off',
+    isOutOfRange: 'Out of range (drops the link)',
+    isNeverStable: 'Readings never stabilize',
+    isAerated: 'Aerated air (PH₃ at 0.1 ppm)',
+    hasDeviceError: 'Error E12',
+    isBatteryLow: 'Low battery',
+    isUnitUnresponsive: 'Unit does not confirm commands',
+  },
+};
+
+/** The buttons of the simulator panel, by section. Each sets its name to true. */
+export const SIMULATOR_ACTIONS = {
+  Devices: { finishTreatment: 'Finish the running treatment' },
 };
 
 /** The conditions that the fakes obey. The panel and the tests change them. */

@@ -3,6 +3,7 @@ import { putPreferences } from '../store/localDataSlice';
 import { createUserStorage } from '../store/userStorage';
 import { loadUserStore } from '../store/userStore';
 import { generateId } from '../utils/ids';
+import { createDeviceController } from './devices/deviceController';
 import { createEditController } from './editController';
 import { createLiveUpdateController } from './liveUpdateController';
 import { createOutbox } from './outbox';
@@ -42,6 +43,13 @@ export async function openUserSession({ services, user, token }) {
   });
   const liveUpdates = createLiveUpdateController({ services, token, sync });
   const sharing = createShareController({ api, share: services.share });
+  const devices = createDeviceController({
+    services,
+    store,
+    edits,
+    savePreference,
+    getNowMs,
+  });
   await photos.loadFiles();
 
   /** Returns the phone's time, corrected by the offset of the last pull. */
@@ -56,6 +64,7 @@ export async function openUserSession({ services, user, token }) {
 
   function startSession() {
     sync.startSync();
+    devices.reconnectTreatingDevices();
     liveUpdates.startLiveUpdates();
   }
 
@@ -63,6 +72,7 @@ export async function openUserSession({ services, user, token }) {
     sync.stopSync();
     liveUpdates.stopLiveUpdates();
     photos.stopDownloads();
+    devices.closeConnections();
     api.closeClient();
     // In series, so that edits that are already on their way to storage are kept.
     await outbox.runInSeries(userStorage.closeStorage);
@@ -76,6 +86,7 @@ export async function openUserSession({ services, user, token }) {
     edits,
     siteData,
     photos,
+    devices,
     sync,
     sharing,
     getNowMs,

@@ -2,6 +2,8 @@ import {
   MAX_PEST_ENTRY_COUNT,
   MAX_PHOTO_COUNT,
   MAX_POINT_COUNT,
+  MAX_READING_COUNT,
+  MAX_TREATMENT_RUN_COUNT,
   MAX_PRODUCT_APPLICATION_COUNT,
 } from './limits';
 
@@ -13,12 +15,22 @@ const ERROR_MESSAGES = {
   aeration_before_application:
     'A fumigant was applied after this. Start aeration again.',
   assignee_inactive: 'This person is deactivated. Choose someone else.',
+  bluetooth_denied: 'Allow Pestmark to use Bluetooth in the phone’s settings.',
+  bluetooth_off: 'Turn on Bluetooth on this phone, then try again.',
+  bluetooth_unsupported:
+    'This phone cannot connect to Bluetooth devices. You can still type readings.',
   clearance_blocked:
     'The site did not meet the conditions for clearance. Check the treatment record.',
   content_too_large: 'This is too large to send.',
   coordinator_only: 'Only a coordinator can do this.',
   corrupt_image: 'The photo file is damaged. Take the photo again.',
   download_forbidden: 'You no longer have access to this. Ask your branch.',
+  device_busy: 'This unit already has a treatment in progress.',
+  device_disconnected:
+    'The connection to the device was lost. Move closer and connect again.',
+  device_error: 'The device reported an error. Check it and try again.',
+  device_not_found:
+    'No answer after 15 seconds. Check that the device is on, nearby and not connected to another phone.',
   email_in_use: 'Someone already uses this e-mail address.',
   file_missing:
     'The photo file is no longer on this phone. Take the photo again.',
@@ -38,6 +50,8 @@ const ERROR_MESSAGES = {
   license_not_held: 'This license belongs to someone else.',
   locked_by_aeration:
     'Aeration has begun, so this stays on the gas record. Measure again instead.',
+  location_off:
+    'This phone finds Bluetooth devices only while Location is on. Pestmark does not record where you are.',
   media_storage_unavailable: 'The server cannot store photos right now.',
   network_error: UNREACHABLE_MESSAGE,
   not_found: 'This no longer exists on the server.',
@@ -49,6 +63,8 @@ const ERROR_MESSAGES = {
   record_deleted: 'This was deleted on another phone.',
   record_not_found:
     'The point or photo that this belongs to has not reached the server.',
+  sample_timeout:
+    'The device sent no value for 15 seconds. Check it and try again.',
   storage_write_failed:
     'Not saved. Free some space on this phone and try again.',
   timeout: 'The server is taking too long to answer.',
@@ -63,6 +79,8 @@ const ERROR_MESSAGES = {
   too_many_pixels: 'The photo is larger than 50 megapixels.',
   too_many_points: `An order can have ${MAX_POINT_COUNT} points. Delete one to add another.`,
   too_many_product_applications: `An order can have ${MAX_PRODUCT_APPLICATION_COUNT} product records.`,
+  too_many_readings: `An order can have ${MAX_READING_COUNT} readings. Delete one to add another.`,
+  too_many_treatment_runs: `An order can have ${MAX_TREATMENT_RUN_COUNT} treatments. Ask your branch for a new order.`,
   unknown_reference: 'This refers to something that your branch does not have.',
   unsupported_image: 'This file is not a JPEG, PNG or WebP photo.',
   work_order_cancelled: 'Your branch cancelled this order.',

@@ -4,7 +4,7 @@ import useServices from './useServices';
 /**
  * Requests the camera on mount, and again on the return from `openSettings`.
  *
- * @returns {{ status: 'requesting' | 'granted' | 'denied', openSettings: () => Promise<void> }}
+ * @returns {{ status: 'requesting' | 'granted' | 'denied', requestPermission: () => Promise<void>, openSettings: () => Promise<void> }}
  */
 const useCameraPermission = () => {
   const { appState, permissions } = useServices();
@@ -31,7 +31,7 @@ const useCameraPermission = () => {
     return permissions.openSettings();
   };
 
-  return { status, openSettings };
+  return { status, requestPermission, openSettings };
 };
 
 export default useCameraPermission;

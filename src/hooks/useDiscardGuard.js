@@ -3,11 +3,11 @@ import { useRef } from 'react';
 import useConfirmation from './useConfirmation';
 
 /**
- * Asks before the user leaves a screen whose form `isDirty`.
+ * Asks before the user leaves a screen whose form `isDirty`. `dialogText` replaces parts of the question.
  *
  * @returns {() => void} Goes back without asking. Call it after a save.
  */
-const useDiscardGuard = isDirty => {
+const useDiscardGuard = (isDirty, dialogText) => {
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
   const isSaved = useRef(false);
@@ -21,6 +21,7 @@ const useDiscardGuard = isDirty => {
         confirmLabel: 'Discard',
         cancelLabel: 'Keep editing',
         isDestructive: true,
+        ...dialogText,
       }));
     if (canLeave) {
       navigation.dispatch(data.action);

@@ -2,16 +2,14 @@ import { Platform } from 'react-native';
 import {
   openSettings,
   PERMISSIONS,
+  request,
   requestMultiple,
   RESULTS,
 } from 'react-native-permissions';
 
 const ANDROID_12_API_LEVEL = 31;
 
-function listBluetoothPermissions() {
-  if (Platform.OS === 'ios') {
-    return [PERMISSIONS.IOS.BLUETOOTH];
-  }
+function listAndroidBluetoothPermissions() {
   if (Platform.Version >= ANDROID_12_API_LEVEL) {
     return [
       PERMISSIONS.ANDROID.BLUETOOTH_SCAN,
@@ -26,6 +24,14 @@ async function requestPermissions(names) {
   return names.every(name => results[name] === RESULTS.GRANTED);
 }
 
+async function requestBluetooth() {
+  if (Platform.OS === 'android') {
+    return requestPermissions(listAndroidBluetoothPermissions());
+  }
+  // iOS answers "unavailable" while Bluetooth is off, which is not a refusal.
+  return (await request(PERMISSIONS.IOS.BLUETOOTH)) !== RESULTS.BLOCKED;
+}
+
 /** Each request resolves with whether the permission is granted. */
 export const permissions = {
   requestCamera: () =>
@@ -34,6 +40,6 @@ export const permissions = {
         ? PERMISSIONS.IOS.CAMERA
         : PERMISSIONS.ANDROID.CAMERA,
     ]),
-  requestBluetooth: () => requestPermissions(listBluetoothPermissions()),
+  requestBluetooth,
   openSettings: () => openSettings('application'),
 };

@@ -1,4 +1,5 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import deviceSlice from './deviceSlice';
 import localDataSlice, { putDrafts, putPreferences } from './localDataSlice';
 import outboxSlice, { putEntries } from './outboxSlice';
 import serverDataSlice, { putServerData } from './serverDataSlice';
@@ -8,6 +9,7 @@ import syncSlice from './syncSlice';
 export async function loadUserStore(userStorage, user) {
   const store = configureStore({
     reducer: combineSlices(
+      deviceSlice,
       localDataSlice,
       outboxSlice,
       serverDataSlice,

@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import App from '../../App';
 import FakeDateTimePicker from '../../dev/fakes/FakeDateTimePicker';
 import { createFakePhotoCamera } from '../../dev/fakes/fakePhotoCamera';
+import FakeQrScanner from '../../dev/fakes/FakeQrScanner';
 import { writeCurrentUser } from '../../src/store/deviceStorage';
 import { LICENSE, PHOTO_URI, TECHNICIAN } from './factories';
 import { createTestPhone } from './testPhone';
@@ -58,6 +59,7 @@ export async function renderApp({ user = TECHNICIAN, ...serverData } = {}) {
     ...phone.services,
     gallery: { pickImages: async () => [IMAGE] },
     PhotoCamera: createFakePhotoCamera(() => IMAGE),
+    QrScanner: FakeQrScanner,
     dateTimePicker: { InlinePicker: FakeDateTimePicker },
   };
   if (user) {

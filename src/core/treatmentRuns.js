@@ -1,0 +1,62 @@
+import { formatNumber } from '../utils/numbers';
+import { formatMeasurement } from './quantities';
+
+/** How long a unit has to confirm a start or a stop. */
+export const CONFIRMATION_TIMEOUT_MS = 15000;
+
+const STATE_DESCRIPTIONS = {
+  sent: { label: 'Sent', icon: 'send-outline', tone: 'warning' },
+  running: { label: 'Running', icon: 'play', tone: 'primary' },
+  finished: { label: 'Finished', icon: 'check', tone: 'success' },
+  error: { label: 'Error', icon: 'alert-circle-outline', tone: 'danger' },
+};
+const END_REASON_DESCRIPTIONS = {
+  stopped_early: { label: 'Stopped early', icon: 'stop', tone: 'warning' },
+  closed_manually: {
+    label: 'Closed by hand',
+    icon: 'pencil-outline',
+    tone: 'neutral',
+  },
+  not_started: { label: 'Did not start', icon: 'close', tone: 'neutral' },
+};
+
+export function isRunOpen({ state }) {
+  return state === 'sent' || state === 'running';
+}
+
+export function isStartUnconfirmed({ state, startedAt }, nowMs) {
+  return (
+    state === 'sent' && nowMs - Date.parse(startedAt) >= CONFIRMATION_TIMEOUT_MS
+  );
+}
+
+export function getPlannedEndMs({ startedAt, params }) {
+  return Date.parse(startedAt) + params.durationMin * 60000;
+}
+
+/** An end that the phone did not observe is never dated after the planned one. */
+export function estimateEndMs(run, nowMs) {
+  return Math.min(nowMs, getPlannedEndMs(run));
+}
+
+/** Returns the label, icon and tone of a run's state. */
+export function describeRunState({ state, endReason }) {
+  return END_REASON_DESCRIPTIONS[endReason] ?? STATE_DESCRIPTIONS[state];
+}
+
+export function formatSetpoint({ setpoint, unit }) {
+  return formatMeasurement({ value: setpoint, unit });
+}
+
+/** Returns "56 °C for 180 min". */
+export function formatTreatmentParams(params) {
+  return `${formatSetpoint(params)} for ${formatNumber(
+    params.durationMin,
+  )} min`;
+}
+
+export function listDeviceProfiles(treatmentProfiles, { deviceType }) {
+  return treatmentProfiles.filter(
+    profile => profile.deviceType === deviceType && !profile.isArchived,
+  );
+}
