@@ -13,6 +13,12 @@ MAX_RETENTION_YEARS = 30
 
 # "Factory" and "localtime" are zoneinfo files that the phone's Intl does not accept.
 TIME_ZONE_NAMES = {name.lower(): name for name in available_timezones() - {"Factory", "localtime"}}
+# Without fixed offsets such as EST and Etc/GMT+5, which ignore daylight saving time.
+SELECTABLE_TIME_ZONES = sorted(
+    name
+    for name in TIME_ZONE_NAMES.values()
+    if name == "UTC" or ("/" in name and not name.startswith("Etc/"))
+)
 
 
 def normalize_time_zone(text: str) -> str:

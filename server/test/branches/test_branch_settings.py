@@ -28,3 +28,12 @@ async def test_technician_cannot_edit_the_branch(technician_client):
     response = await technician_client.patch("/branch", json=build_patch(name="North"))
 
     assert response.status_code == 403
+
+
+@pytest.mark.parametrize(
+    ("name", "is_listed"), [("Europe/Oslo", True), ("UTC", True), ("Etc/GMT+5", False)]
+)
+async def test_time_zone_list_omits_fixed_offsets(coordinator_client, name, is_listed):
+    page = await coordinator_client.get_json("/branch/time-zones")
+
+    assert (name in page["items"]) == is_listed

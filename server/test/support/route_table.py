@@ -111,6 +111,7 @@ ROUTES_BY_ACCESS = {
         Route("GET", "/site-suggestions", {"search": "test"}),
         Route("GET", "/exports/$export_type", {"from": "2027-01-01", "to": "2027-12-31"}),
         Route("PATCH", "/branch", NAME_PATCH),
+        Route("GET", "/branch/time-zones"),
         Route("POST", "/users", {"id": "$new", "email": EMAIL, "displayName": "New user"}),
         Route("POST", "/products", PRODUCT),
         Route("POST", "/treatment-profiles", PROFILE),
