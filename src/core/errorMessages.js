@@ -43,6 +43,8 @@ const ERROR_MESSAGES = {
   invalid_status:
     'The order’s status has changed, so this is no longer possible.',
   invalid_token: 'Sign in again to continue.',
+  last_coordinator:
+    'The last coordinator cannot be removed. Invite another one first.',
   license_expired:
     'The license had expired. Your branch can still add this change.',
   license_expires_before_visit:
@@ -83,6 +85,8 @@ const ERROR_MESSAGES = {
   too_many_treatment_runs: `An order can have ${MAX_TREATMENT_RUN_COUNT} treatments. Ask your branch for a new order.`,
   unknown_reference: 'This refers to something that your branch does not have.',
   unsupported_image: 'This file is not a JPEG, PNG or WebP photo.',
+  user_erased: 'This person’s data has been removed.',
+  user_inactive: 'This person is deactivated. Reactivate them first.',
   work_order_cancelled: 'Your branch cancelled this order.',
   work_order_completed:
     'This order was already completed. Your branch can still add this change.',

@@ -1,4 +1,4 @@
-import { countDaysBetween } from '../utils/dates';
+import { countDaysBetween, formatDate } from '../utils/dates';
 
 export const EXPIRY_WARNING_DAYS = 30;
 
@@ -13,4 +13,10 @@ export function isLicenseExpired(license, today) {
 
 export function countDaysUntilExpiry(license, today) {
   return countDaysBetween(today, license.expiresAt);
+}
+
+/** Returns "Expires 12 Jan 2027" or "Expired 7 Jan 2027". */
+export function describeExpiry(license, today) {
+  const verb = isLicenseExpired(license, today) ? 'Expired' : 'Expires';
+  return `${verb} ${formatDate(license.expiresAt)}`;
 }

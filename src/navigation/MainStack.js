@@ -1,6 +1,14 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import LicenseFormScreen from '../features/branchLicenses/LicenseFormScreen';
+import WorkOrderFormScreen from '../features/branchOrders/WorkOrderFormScreen';
+import BranchFormScreen from '../features/branchSetup/BranchFormScreen';
+import TreatmentProfileFormScreen from '../features/branchSetup/TreatmentProfileFormScreen';
+import TreatmentProfilesScreen from '../features/branchSetup/TreatmentProfilesScreen';
+import TreatmentTypeFormScreen from '../features/branchSetup/TreatmentTypeFormScreen';
+import TreatmentTypesScreen from '../features/branchSetup/TreatmentTypesScreen';
+import InviteFormScreen from '../features/branchTeam/InviteFormScreen';
 import LicensePickerScreen from '../features/licensePicker/LicensePickerScreen';
 import PointDetailScreen from '../features/pointDetail/PointDetailScreen';
 import DisplayNameFormScreen from '../features/profile/DisplayNameFormScreen';
@@ -9,6 +17,8 @@ import ProfileScreen from '../features/profile/ProfileScreen';
 import SignInScreen from '../features/signIn/SignInScreen';
 import SyncScreen from '../features/sync/SyncScreen';
 import WorkOrderListScreen from '../features/workOrderList/WorkOrderListScreen';
+import useUser from '../hooks/useUser';
+import BranchTabs from './BranchTabs';
 import renderScreenLayout from './renderScreenLayout';
 import WorkOrderTabs from './WorkOrderTabs';
 
@@ -16,6 +26,7 @@ const Stack = createStackNavigator();
 
 const MainStack = () => {
   const animation = useReducedMotion() ? 'none' : undefined;
+  const isCoordinator = useUser().role === 'coordinator';
 
   return (
     <Stack.Navigator
@@ -36,6 +47,31 @@ const MainStack = () => {
         <Stack.Screen name="Sync" component={SyncScreen} />
         <Stack.Screen name="SignIn" component={SignInScreen} />
       </Stack.Group>
+      {isCoordinator && (
+        <Stack.Group>
+          <Stack.Screen name="Branch" component={BranchTabs} />
+          <Stack.Screen name="WorkOrderForm" component={WorkOrderFormScreen} />
+          <Stack.Screen name="InviteForm" component={InviteFormScreen} />
+          <Stack.Screen name="LicenseForm" component={LicenseFormScreen} />
+          <Stack.Screen name="BranchForm" component={BranchFormScreen} />
+          <Stack.Screen
+            name="TreatmentTypes"
+            component={TreatmentTypesScreen}
+          />
+          <Stack.Screen
+            name="TreatmentTypeForm"
+            component={TreatmentTypeFormScreen}
+          />
+          <Stack.Screen
+            name="TreatmentProfiles"
+            component={TreatmentProfilesScreen}
+          />
+          <Stack.Screen
+            name="TreatmentProfileForm"
+            component={TreatmentProfileFormScreen}
+          />
+        </Stack.Group>
+      )}
     </Stack.Navigator>
   );
 };

@@ -22,3 +22,10 @@ export function groupByKey(items, getKey) {
 export function findById(records, id) {
   return records.find(record => record.id === id);
 }
+
+/** Returns `items` without `item` if it is among them, and otherwise with it. */
+export function toggleItem(items, item) {
+  return items.includes(item)
+    ? items.filter(other => other !== item)
+    : [...items, item];
+}

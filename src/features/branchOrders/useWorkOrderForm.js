@@ -1,0 +1,88 @@
+import dayjs from 'dayjs';
+import {
+  formatExposureTargetFields,
+  parseExposureTargetFields,
+} from '../../core/exposureTargetInput';
+import { getOnlyId } from '../../core/formValues';
+import useRecordForm from '../../hooks/useRecordForm';
+import useReferenceData from '../../hooks/useReferenceData';
+import useSession from '../../hooks/useSession';
+import { listHeldLicenses } from './assignment';
+
+const DEFAULT_START_HOUR = 9;
+
+/** A new order is for tomorrow morning, and a field with one possible choice has that choice. */
+function buildNewOrder({ users, licenses, treatmentTypes }, nowMs) {
+  const licensedUsers = users.filter(
+    user => user.isActive && listHeldLicenses(licenses, user.id).length > 0,
+  );
+  const assigneeId = getOnlyId(licensedUsers);
+  return {
+    clientName: '',
+    addressLabel: '',
+    treatmentTypeId: getOnlyId(treatmentTypes.filter(type => !type.isArchived)),
+    scheduledAt: dayjs(nowMs)
+      .add(1, 'day')
+      .hour(DEFAULT_START_HOUR)
+      .startOf('hour'),
+    assigneeId,
+    licenseId: getOnlyId(listHeldLicenses(licenses, assigneeId)),
+    notes: '',
+    repeatInterval: null,
+    exposureTarget: null,
+  };
+}
+
+function buildFormValues(workOrder) {
+  return {
+    clientName: workOrder.clientName,
+    addressLabel: workOrder.addressLabel,
+    treatmentTypeId: workOrder.treatmentTypeId,
+    scheduledAt: dayjs(workOrder.scheduledAt).toISOString(),
+    assigneeId: workOrder.assigneeId,
+    licenseId: workOrder.licenseId,
+    notes: workOrder.notes,
+    repeatInterval: workOrder.repeatInterval,
+    exposureTarget: formatExposureTargetFields(workOrder.exposureTarget),
+  };
+}
+
+function parseValues(values) {
+  return {
+    ...values,
+    clientName: values.clientName.trim(),
+    addressLabel: values.addressLabel.trim(),
+    notes: values.notes.trim(),
+    exposureTarget: parseExposureTargetFields(values.exposureTarget),
+  };
+}
+
+/** The form that edits `workOrder`, or creates one if it is null. It saves to the outbox. */
+const useWorkOrderForm = workOrder => {
+  const { edits, getNowMs } = useSession();
+  const referenceData = useReferenceData();
+
+  return useRecordForm({
+    isEditing: workOrder !== null,
+    defaultValues: buildFormValues(
+      workOrder ?? buildNewOrder(referenceData, getNowMs()),
+    ),
+    parseValues,
+    onCreate: payload =>
+      edits.saveEdit({
+        type: 'workOrder.create',
+        workOrderId: payload.id,
+        payload,
+      }),
+    onUpdate: values =>
+      edits.saveEdit({
+        type: 'workOrder.update',
+        workOrderId: workOrder.id,
+        record: workOrder,
+        values,
+      }),
+    successMessage: workOrder ? 'Order saved' : 'Order created',
+  });
+};
+
+export default useWorkOrderForm;

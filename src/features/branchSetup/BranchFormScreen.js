@@ -1,0 +1,88 @@
+import { updateBranch } from '../../api/branchApi';
+import FormScreen from '../../components/FormScreen';
+import FormDecimalField from '../../controls/FormDecimalField';
+import FormField from '../../controls/FormField';
+import FormTextField from '../../controls/FormTextField';
+import { formatDecimalField, parseDecimalField } from '../../core/decimalRules';
+import { MAX_NAME_LENGTH } from '../../core/limits';
+import { buildTextRules } from '../../core/textRules';
+import useReferenceData from '../../hooks/useReferenceData';
+import useSetupForm from '../../hooks/useSetupForm';
+import TimeZoneField from './controls/TimeZoneField';
+import { isTimeZoneSupported } from './timeZones';
+
+const MIN_RETENTION_YEARS = 1;
+const MAX_RETENTION_YEARS = 30;
+const NAME_RULES = buildTextRules({
+  maxLength: MAX_NAME_LENGTH,
+  requiredMessage: 'Enter the name of the branch.',
+});
+const TIME_ZONE_RULES = {
+  validate: timeZone =>
+    isTimeZoneSupported(timeZone) ||
+    'This phone does not know this time zone. Choose another city with the same time.',
+};
+
+function parseValues({ name, timeZone, retentionYears }) {
+  return {
+    name: name.trim(),
+    timeZone,
+    retentionYears: parseDecimalField(retentionYears),
+  };
+}
+
+const BranchFormScreen = () => {
+  const { branch } = useReferenceData();
+  const { form, submitForm } = useSetupForm({
+    record: branch,
+    updateRecord: (api, _id, patch) => updateBranch(api, patch),
+    defaultValues: {
+      name: branch.name,
+      timeZone: branch.timeZone,
+      retentionYears: formatDecimalField(branch.retentionYears),
+    },
+    parseValues,
+    successMessage: 'Branch details saved',
+  });
+  const { control } = form;
+
+  return (
+    <FormScreen
+      isOnlineOnly
+      title="Branch details"
+      control={control}
+      submitLabel="Save details"
+      onSubmit={submitForm}
+    >
+      <FormTextField
+        control={control}
+        name="name"
+        rules={NAME_RULES}
+        label="Branch name"
+        hint="Shown on invitations and service reports."
+        autoCapitalize="words"
+      />
+      <FormField
+        component={TimeZoneField}
+        control={control}
+        name="timeZone"
+        rules={TIME_ZONE_RULES}
+        label="Time zone"
+        hint="Decides when a license expires and an order is overdue."
+      />
+      <FormDecimalField
+        isInteger
+        control={control}
+        name="retentionYears"
+        label="Retention period"
+        unit="years"
+        hint="How long product records keep the name and license number of someone whose data was removed."
+        min={MIN_RETENTION_YEARS}
+        max={MAX_RETENTION_YEARS}
+        requiredMessage="Enter the number of years."
+      />
+    </FormScreen>
+  );
+};
+
+export default BranchFormScreen;

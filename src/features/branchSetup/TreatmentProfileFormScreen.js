@@ -1,0 +1,137 @@
+import {
+  createTreatmentProfile,
+  updateTreatmentProfile,
+} from '../../api/treatmentProfilesApi';
+import FormScreen from '../../components/FormScreen';
+import FormCheckboxRow from '../../controls/FormCheckboxRow';
+import FormDecimalField from '../../controls/FormDecimalField';
+import FormDurationField from '../../controls/FormDurationField';
+import FormField from '../../controls/FormField';
+import FormTextField from '../../controls/FormTextField';
+import RowCard from '../../controls/RowCard';
+import SelectField from '../../controls/SelectField';
+import { formatDecimalField, parseDecimalField } from '../../core/decimalRules';
+import { DEVICE_TYPES } from '../../core/deviceTypes';
+import {
+  formatDurationField,
+  parseDurationField,
+} from '../../core/durationInput';
+import { listOptions } from '../../core/formValues';
+import { MAX_NAME_LENGTH, MAX_UNIT_LENGTH } from '../../core/limits';
+import { MAX_MEASURED_MAGNITUDE } from '../../core/quantities';
+import { buildTextRules } from '../../core/textRules';
+import useReferenceRecord from '../../hooks/useReferenceRecord';
+import useSetupForm from '../../hooks/useSetupForm';
+
+const NAME_RULES = buildTextRules({
+  maxLength: MAX_NAME_LENGTH,
+  requiredMessage: 'Enter a name, such as Bed bug heat.',
+});
+const UNIT_RULES = buildTextRules({
+  maxLength: MAX_UNIT_LENGTH,
+  requiredMessage: 'Enter the unit, such as °C.',
+});
+const NEW_PROFILE = {
+  name: '',
+  deviceType: 'treatment_unit',
+  params: { setpoint: null, unit: '°C', durationMin: null },
+};
+
+function buildFormValues({ name, deviceType, params, isArchived }) {
+  return {
+    name,
+    deviceType,
+    setpoint: formatDecimalField(params.setpoint),
+    unit: params.unit,
+    duration: formatDurationField(params.durationMin),
+    isArchived,
+  };
+}
+
+function parseValues({
+  name,
+  deviceType,
+  setpoint,
+  unit,
+  duration,
+  isArchived,
+}) {
+  const params = {
+    durationMin: parseDurationField(duration),
+    setpoint: parseDecimalField(setpoint),
+    unit: unit.trim(),
+  };
+  return { name: name.trim(), deviceType, params, isArchived };
+}
+
+const TreatmentProfileFormScreen = ({ route }) => {
+  const profile = useReferenceRecord(
+    'treatmentProfiles',
+    route.params?.recordId,
+  );
+  const { form, submitForm } = useSetupForm({
+    record: profile,
+    createRecord: createTreatmentProfile,
+    updateRecord: updateTreatmentProfile,
+    defaultValues: buildFormValues(profile ?? NEW_PROFILE),
+    parseValues,
+    successMessage: 'Profile saved',
+  });
+  const { control } = form;
+
+  return (
+    <FormScreen
+      isOnlineOnly
+      title={profile ? 'Edit profile' : 'New profile'}
+      control={control}
+      submitLabel="Save profile"
+      onSubmit={submitForm}
+    >
+      <FormTextField
+        control={control}
+        name="name"
+        rules={NAME_RULES}
+        label="Name"
+        onNext={() => form.setFocus('setpoint')}
+      />
+      <FormField
+        component={SelectField}
+        control={control}
+        name="deviceType"
+        label="Device"
+        options={listOptions(DEVICE_TYPES)}
+      />
+      <FormDecimalField
+        control={control}
+        name="setpoint"
+        label="Setpoint"
+        min={-MAX_MEASURED_MAGNITUDE}
+        max={MAX_MEASURED_MAGNITUDE}
+        requiredMessage="Enter the value that the device must hold."
+        onNext={() => form.setFocus('unit')}
+      />
+      <FormTextField
+        control={control}
+        name="unit"
+        rules={UNIT_RULES}
+        label="Unit"
+        autoCapitalize="none"
+        autoCorrect={false}
+        onNext={() => form.setFocus('duration.amount')}
+      />
+      <FormDurationField control={control} name="duration" label="Duration" />
+      {profile && (
+        <RowCard>
+          <FormCheckboxRow
+            control={control}
+            name="isArchived"
+            title="Archived"
+            subtitle="Technicians can no longer launch it."
+          />
+        </RowCard>
+      )}
+    </FormScreen>
+  );
+};
+
+export default TreatmentProfileFormScreen;
