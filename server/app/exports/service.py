@@ -25,9 +25,7 @@ async def stream_export(
         .order_by(definition.time_column, WorkOrder.code)
         .execution_options(yield_per=BATCH_ROW_COUNT)
     )
-    # The route's dependency has closed the session by now, so this block must close it again.
-    async with context.session as session:
-        result = await session.stream(statement)
-        yield BYTE_ORDER_MARK + format_rows([result.keys()], time_zone)
-        async for rows in result.partitions():
-            yield format_rows(rows, time_zone)
+    result = await context.session.stream(statement)
+    yield BYTE_ORDER_MARK + format_rows([result.keys()], time_zone)
+    async for rows in result.partitions():
+        yield format_rows(rows, time_zone)
