@@ -5,7 +5,15 @@ from zoneinfo import ZoneInfo
 from app.models import MeasurementPoint
 from app.readings.symbols import normalize_symbol
 
-QUANTITY_NAMES = {"ph3": "PH₃", "co2": "CO₂", "o2": "O₂", "t": "Temperature", "rh": "Humidity"}
+QUANTITY_NAMES = {
+    "ph3": "PH₃",
+    "co2": "CO₂",
+    "o2": "O₂",
+    "t": "Temperature",
+    "temperature": "Temperature",
+    "rh": "Humidity",
+    "humidity": "Humidity",
+}
 DURATION_UNIT_SECONDS = {"d": 86_400, "h": 3600, "min": 60}
 
 

@@ -10,7 +10,6 @@ from app.reports.text import CENTER, build_paragraph, draw_text
 ASPECT_RATIO = 4 / 3
 # More photos than this are printed smaller, in three columns.
 MAX_TWO_COLUMN_PHOTO_COUNT = 4
-MAX_CAPTION_HEIGHT = 90
 
 
 class PhotoFigure(Flowable):
@@ -53,9 +52,14 @@ def build_photos_section(data: ReportData) -> list[Flowable]:
         return []
     column_count = get_column_count(data.work_order)
     width = calculate_cell_width(column_count)
+    cells = [build_cell(data, photo, width) for photo in photos]
+    first_row_height = max(
+        sum(flowable.wrap(width, theme.PAGE_HEIGHT)[1] for flowable in cell)
+        for cell in cells[:column_count]
+    )
     return [
-        *build_heading("Photos", content_height=width / ASPECT_RATIO + MAX_CAPTION_HEIGHT),
-        build_grid([build_cell(data, photo, width) for photo in photos], column_count),
+        *build_heading("Photos", content_height=first_row_height),
+        build_grid(cells, column_count),
     ]
 
 

@@ -38,10 +38,11 @@ def build_readings_section(data: ReportData) -> list[Flowable]:
         )
         for reading in readings
     ]
-    description = (
-        f"{format_count(len(readings), 'reading')}. A manual reading was typed in. "
-        "An unstable one was saved before the value settled."
-    )
+    description = f"{format_count(len(readings), 'reading')}."
+    if any(reading.source == ReadingSource.MANUAL for reading in readings):
+        description += " A manual reading was typed in."
+    if any(reading.is_unstable for reading in readings):
+        description += " An unstable reading was saved before the value settled."
     return [*build_heading("Readings", description), build_table(COLUMNS, rows)]
 
 
