@@ -2,15 +2,25 @@ import { findById } from '../../src/utils/arrays';
 import HttpError from './HttpError';
 import { putWorkOrder } from './mutations';
 import { authRoutes, issueToken } from './routes/authRoutes';
+import { deletionRequestRoutes } from './routes/deletionRequestRoutes';
+import { overviewRoutes } from './routes/overviewRoutes';
 import { photoRoutes } from './routes/photoRoutes';
+import { setupRoutes } from './routes/setupRoutes';
 import { syncRoutes } from './routes/syncRoutes';
+import { teamRoutes } from './routes/teamRoutes';
+import { workOrderRoutes } from './routes/workOrderRoutes';
 import { writeRoutes } from './routes/writeRoutes';
 
 // A handler gets { data, user, token, request, params, query, body } and returns JSON or a Response.
 const HANDLERS = {
   ...authRoutes,
+  ...deletionRequestRoutes,
+  ...overviewRoutes,
   ...photoRoutes,
+  ...setupRoutes,
   ...syncRoutes,
+  ...teamRoutes,
+  ...workOrderRoutes,
   ...writeRoutes,
 };
 const PUBLIC_PATHS = ['/health', '/auth/code', '/auth/verify'];
@@ -62,6 +72,7 @@ export function createMemoryServer(initialData) {
     devices: [],
     products: [],
     workOrders: [],
+    deletionRequests: [],
     mutationLog: [],
     photoFiles: {},
     codesByEmail: {},

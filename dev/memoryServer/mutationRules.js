@@ -1,6 +1,7 @@
 import { listMissingRequirements } from '../../src/core/completion';
 import { isLicenseExpired } from '../../src/core/licenses';
 import { MAX_PHOTO_COUNT } from '../../src/core/limits';
+import { applyPatch } from '../../src/core/patches';
 import { findById } from '../../src/utils/arrays';
 import { getCalendarDate } from '../../src/utils/dates';
 import { computeUuidV5 } from '../../src/utils/uuidV5';
@@ -29,7 +30,32 @@ function requireReference(records, id) {
   }
 }
 
+function checkAssignment(data, { assigneeId, licenseId, scheduledAt }) {
+  const assignee = findById(data.users, assigneeId);
+  const license = findById(data.licenses, licenseId);
+  if (!assignee || !license) {
+    throw new HttpError(422, 'unknown_reference');
+  }
+  if (!assignee.isActive) {
+    throw new HttpError(422, 'assignee_inactive');
+  }
+  if (license.holderId !== assigneeId) {
+    throw new HttpError(422, 'license_not_held');
+  }
+  const scheduledDate = getCalendarDate(scheduledAt, data.branch.timeZone);
+  if (isLicenseExpired(license, scheduledDate)) {
+    throw new HttpError(422, 'license_expires_before_visit');
+  }
+}
+
 const RULES = {
+  'workOrder.create': ({ data, mutation }) =>
+    checkAssignment(data, mutation.payload),
+  'workOrder.update': ({ data, workOrder, mutation: { payload } }) => {
+    if (payload.assigneeId || payload.licenseId || payload.scheduledAt) {
+      checkAssignment(data, applyPatch(workOrder, payload));
+    }
+  },
   'device.create': ({ data, mutation: { payload } }) => {
     if (payload.id !== computeUuidV5(data.branch.id, payload.serial)) {
       throw new HttpError(422, 'invalid_device_id');

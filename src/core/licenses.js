@@ -20,3 +20,9 @@ export function describeExpiry(license, today) {
   const verb = isLicenseExpired(license, today) ? 'Expired' : 'Expires';
   return `${verb} ${formatDate(license.expiresAt)}`;
 }
+
+/** Returns whether `license` is still valid, but for EXPIRY_WARNING_DAYS at most. */
+export function isLicenseExpiring(license, today) {
+  const dayCount = countDaysUntilExpiry(license, today);
+  return dayCount >= 0 && dayCount <= EXPIRY_WARNING_DAYS;
+}

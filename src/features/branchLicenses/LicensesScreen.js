@@ -6,9 +6,9 @@ import FloatingButton from '../../controls/FloatingButton';
 import Screen from '../../controls/Screen';
 import ScreenList from '../../controls/ScreenList';
 import {
-  countDaysUntilExpiry,
   EXPIRY_WARNING_DAYS,
   isLicenseExpired,
+  isLicenseExpiring,
 } from '../../core/licenses';
 import useReferenceData from '../../hooks/useReferenceData';
 import useToday from '../../hooks/useToday';
@@ -25,9 +25,7 @@ const CATEGORIES = {
     label: 'Expiring',
     emptyTitle: 'No license expires soon',
     emptyHint: `A license appears here ${EXPIRY_WARNING_DAYS} days before it expires.`,
-    isMatch: (license, today) =>
-      !isLicenseExpired(license, today) &&
-      countDaysUntilExpiry(license, today) <= EXPIRY_WARNING_DAYS,
+    isMatch: isLicenseExpiring,
   },
   expired: {
     label: 'Expired',

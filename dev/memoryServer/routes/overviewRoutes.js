@@ -1,0 +1,85 @@
+import { isLicenseExpiring } from '../../../src/core/licenses';
+import {
+  matchesOrderQuery,
+  sortBySchedule,
+} from '../../../src/core/workOrderQuery';
+import { findById, groupByKey } from '../../../src/utils/arrays';
+import { getCalendarDate } from '../../../src/utils/dates';
+import { restrictToCoordinators } from '../access';
+import { ATTENTION_RULES, listAttentionOrders } from '../attention';
+import { serializeRequest } from './deletionRequestRoutes';
+
+const EXAMPLE_COUNT = 3;
+const MAX_SUGGESTION_COUNT = 8;
+
+function summarizeRecords(records) {
+  return { count: records.length, examples: records.slice(0, EXAMPLE_COUNT) };
+}
+
+function getOverview({ data }) {
+  const { branch, users, licenses, workOrders, deletionRequests } = data;
+  const today = getCalendarDate(Date.now(), branch.timeZone);
+  const countStatus = status =>
+    workOrders.filter(workOrder => workOrder.status === status).length;
+  const isCompletedToday = ({ completedAt }) =>
+    completedAt && getCalendarDate(completedAt, branch.timeZone) === today;
+
+  return {
+    counts: {
+      pending: countStatus('pending'),
+      inProgress: countStatus('in_progress'),
+      completedToday: workOrders.filter(isCompletedToday).length,
+    },
+    attention: Object.keys(ATTENTION_RULES)
+      .map(kind => ({
+        kind,
+        ...summarizeRecords(sortBySchedule(listAttentionOrders(data, kind))),
+      }))
+      .filter(({ kind, count }) => kind !== 'unreviewed' && count > 0),
+    expiringLicenses: summarizeRecords(
+      licenses.filter(
+        license =>
+          isLicenseExpiring(license, today) &&
+          findById(users, license.holderId).isActive,
+      ),
+    ),
+    deletionRequests: summarizeRecords(
+      deletionRequests
+        .filter(request => request.state === 'open')
+        .map(request => serializeRequest(data, request)),
+    ),
+    unreviewed: summarizeRecords(
+      listAttentionOrders(data, 'unreviewed')
+        .sort((a, b) => Date.parse(b.completedAt) - Date.parse(a.completedAt))
+        .map(workOrder => ({
+          ...workOrder,
+          pointCount: workOrder.points.length,
+        })),
+    ),
+    setup: {
+      hasInvitedUser: users.length > 1,
+      hasLicense: licenses.length > 0,
+      hasWorkOrder: workOrders.length > 0,
+    },
+  };
+}
+
+function listSiteSuggestions({ data, query }) {
+  const sites = sortBySchedule(data.workOrders, 'descending')
+    .filter(workOrder =>
+      matchesOrderQuery(workOrder, { search: query.get('search') }),
+    )
+    .map(({ clientName, addressLabel }) => ({ clientName, addressLabel }));
+  const distinctSites = [...groupByKey(sites, JSON.stringify).values()].map(
+    ([site]) => site,
+  );
+  return {
+    items: distinctSites.slice(0, MAX_SUGGESTION_COUNT),
+    nextCursor: null,
+  };
+}
+
+export const overviewRoutes = restrictToCoordinators({
+  'GET /overview': getOverview,
+  'GET /site-suggestions': listSiteSuggestions,
+});
