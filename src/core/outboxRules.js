@@ -72,8 +72,11 @@ export function isSupersededBy(older, newer) {
  */
 export function listPushableEntries(entries) {
   const unsentEntries = entries.filter(isUnsent);
+  // The caption of a rejected photo is sent, so that it joins the photo as a late field record.
   const unsentPhotoIds = new Set(
-    unsentEntries.filter(isUpload).map(entry => entry.mutation.recordId),
+    unsentEntries
+      .filter(entry => isUpload(entry) && entry.state !== 'rejected')
+      .map(entry => entry.mutation.recordId),
   );
 
   return omitEntriesAfterWaitingClearance(unsentEntries)
