@@ -5,6 +5,7 @@ import { authRoutes, issueToken } from './routes/authRoutes';
 import { deletionRequestRoutes } from './routes/deletionRequestRoutes';
 import { overviewRoutes } from './routes/overviewRoutes';
 import { photoRoutes } from './routes/photoRoutes';
+import { profileRoutes } from './routes/profileRoutes';
 import { setupRoutes } from './routes/setupRoutes';
 import { syncRoutes } from './routes/syncRoutes';
 import { teamRoutes } from './routes/teamRoutes';
@@ -17,6 +18,7 @@ const HANDLERS = {
   ...deletionRequestRoutes,
   ...overviewRoutes,
   ...photoRoutes,
+  ...profileRoutes,
   ...setupRoutes,
   ...syncRoutes,
   ...teamRoutes,

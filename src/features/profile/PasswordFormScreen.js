@@ -11,7 +11,7 @@ import useUser from '../../hooks/useUser';
 
 const PASSWORD_RULES = {
   validate: password => {
-    const { length } = [...password];
+    const { length } = [...password.trim()];
     if (length < MIN_PASSWORD_LENGTH) {
       return `Use at least ${MIN_PASSWORD_LENGTH} characters.`;
     }

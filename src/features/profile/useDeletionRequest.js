@@ -1,8 +1,8 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import {
   createDeletionRequest,
-  getOwnDeletionRequest,
-} from '../../api/profileApi';
+  listDeletionRequests,
+} from '../../api/deletionRequestsApi';
 import useSession from '../../hooks/useSession';
 import useUser from '../../hooks/useUser';
 
@@ -17,7 +17,10 @@ const useDeletionRequest = () => {
   const queryKey = ['ownDeletionRequest'];
   const { data: request } = useQuery({
     queryKey,
-    queryFn: () => getOwnDeletionRequest(api, user.id),
+    queryFn: async () => {
+      const { items } = await listDeletionRequests(api, { userId: user.id });
+      return items[0] ?? null;
+    },
   });
 
   const createRequest = async () => {

@@ -37,7 +37,7 @@ const PhotoTile = ({ workOrderId, photo, photoNumber, ...touchableProps }) => {
       <PhotoImage photoId={photo.id} style={styles.image} />
       <View style={styles.details}>
         <AppText
-          variant="chip"
+          variant="caption"
           color={photo.caption ? 'textPrimary' : 'textSecondary'}
           {...TEXT_PROPS}
         >

@@ -19,7 +19,7 @@ const DeletionRequestSheet = ({ retentionYears, onConfirm, onClose }) => {
   return (
     <Sheet
       title="Delete your data?"
-      subtitle="A coordinator removes it. This cannot be undone."
+      subtitle="A coordinator removes it permanently."
       footer={
         <>
           {!isOnline && (

@@ -4,13 +4,14 @@ import AppText from '../../../controls/AppText';
 import Card from '../../../controls/Card';
 import Divider from '../../../controls/Divider';
 import IconText from '../../../controls/IconText';
+import { ROLES } from '../../../core/users';
 import { RADII, SIZES, SPACING } from '../../../themes/tokens';
 import { formatDate } from '../../../utils/dates';
 import { getInitials } from '../../../utils/text';
 
 const UserCard = ({ user, branch }) => {
   const styles = useStyles();
-  const role = user.role === 'coordinator' ? 'Coordinator' : 'Technician';
+  const role = ROLES[user.role].label;
 
   return (
     <Card>

@@ -1,0 +1,22 @@
+function updateUser({ data, user }, changes) {
+  const updatedUser = { ...user, ...changes };
+  data.users = data.users.map(other => (other === user ? updatedUser : other));
+  return updatedUser;
+}
+
+function setPassword({ data, user, token, body }) {
+  data.passwordsByEmail[user.email] = body.password.trim();
+  data.userIdsByToken = Object.fromEntries(
+    Object.entries(data.userIdsByToken).filter(
+      ([otherToken, userId]) => userId !== user.id || otherToken === token,
+    ),
+  );
+  return updateUser({ data, user }, { hasPassword: true });
+}
+
+export const profileRoutes = {
+  'GET /me': ({ user }) => user,
+  'PATCH /me': context =>
+    updateUser(context, { displayName: context.body.displayName.value.trim() }),
+  'PUT /me/password': setPassword,
+};
