@@ -17,6 +17,9 @@ export function putWorkOrder(data, workOrder) {
 
 /** Returns what the API adds to the record that `mutation` creates. */
 export function buildServerFields({ data, user, workOrder, mutation }) {
+  if (mutation.type === 'treatmentRun.create') {
+    return { createdBy: user.id, workOrderId: workOrder.id };
+  }
   if (mutation.type !== 'productApplication.create') {
     return { createdBy: user.id };
   }

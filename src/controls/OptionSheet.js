@@ -1,5 +1,4 @@
-import Icon from './Icon';
-import ListRow from './ListRow';
+import RadioRow from './RadioRow';
 import RowGroup from './RowGroup';
 import Sheet from './Sheet';
 
@@ -9,6 +8,7 @@ const OptionSheet = ({
   subtitle,
   options,
   value,
+  footer,
   onChange,
   onClose,
 }) => {
@@ -18,28 +18,17 @@ const OptionSheet = ({
   };
 
   return (
-    <Sheet title={title} subtitle={subtitle} onClose={onClose}>
+    <Sheet title={title} subtitle={subtitle} footer={footer} onClose={onClose}>
       <RowGroup role="radiogroup" aria-label={title}>
-        {options.map(option => {
-          const isSelected = option.value === value;
-          return (
-            <ListRow
-              key={option.value}
-              role="radio"
-              aria-checked={isSelected}
-              title={option.label}
-              subtitle={option.detail}
-              trailing={
-                isSelected ? (
-                  <Icon name="radiobox-marked" color="primary" />
-                ) : (
-                  <Icon name="radiobox-blank" />
-                )
-              }
-              onPress={() => handleSelect(option)}
-            />
-          );
-        })}
+        {options.map(option => (
+          <RadioRow
+            key={option.value}
+            title={option.label}
+            subtitle={option.detail}
+            isSelected={option.value === value}
+            onPress={() => handleSelect(option)}
+          />
+        ))}
       </RowGroup>
     </Sheet>
   );

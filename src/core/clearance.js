@@ -1,6 +1,7 @@
 // What clearance requires. test/fixtures/clearanceCases.json keeps the server's copy equal.
 import { groupByKey } from '../utils/arrays';
 import { isSameSymbol, normalizeSymbol } from './quantities';
+import { isRunOpen } from './treatmentRuns';
 
 export const MAX_READING_AGE_MS = 2 * 60 * 60 * 1000;
 // Each pull corrects the phone's clock, which can move it to just before its newest reading.
@@ -105,9 +106,7 @@ export function listClearanceBlockers(workOrder, nowMs) {
   }
   const isBlocking = {
     aerationNotStarted: !workOrder.aerationStartedAt,
-    openRun: workOrder.treatmentRuns.some(
-      ({ state }) => state === 'sent' || state === 'running',
-    ),
+    openRun: workOrder.treatmentRuns.some(isRunOpen),
     noPoints: workOrder.points.length === 0,
     readings: listPointChecks(workOrder, nowMs).some(check => check.reason),
   };

@@ -65,13 +65,19 @@ export function listReadingLabels({ source, isUnstable, trend }) {
   ].filter(Boolean);
 }
 
-/** Returns one list of readings, oldest first, for each quantity and unit. */
-export function groupReadingsByQuantity(readings) {
-  const sortedReadings = [...readings].sort(
+/** Equal for two readings whose values can be compared. */
+export function getQuantityKey({ quantity, unit }) {
+  return `${normalizeSymbol(quantity)} ${normalizeSymbol(unit)}`;
+}
+
+/** Returns a copy of `readings`, oldest first. */
+export function sortReadingsByTime(readings) {
+  return [...readings].sort(
     (a, b) => Date.parse(a.takenAt) - Date.parse(b.takenAt),
   );
-  const groups = groupByKey(sortedReadings, ({ quantity, unit }) =>
-    [quantity, unit].map(normalizeSymbol).join(' '),
-  );
-  return [...groups.values()];
+}
+
+/** Returns one list of readings, oldest first, for each quantity and unit. */
+export function groupReadingsByQuantity(readings) {
+  return [...groupByKey(sortReadingsByTime(readings), getQuantityKey).values()];
 }

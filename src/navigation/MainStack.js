@@ -9,12 +9,15 @@ import TreatmentProfilesScreen from '../features/branchSetup/TreatmentProfilesSc
 import TreatmentTypeFormScreen from '../features/branchSetup/TreatmentTypeFormScreen';
 import TreatmentTypesScreen from '../features/branchSetup/TreatmentTypesScreen';
 import InviteFormScreen from '../features/branchTeam/InviteFormScreen';
+import DeviceReadingScreen from '../features/deviceReading/DeviceReadingScreen';
+import ScanDeviceScreen from '../features/devices/ScanDeviceScreen';
 import LicensePickerScreen from '../features/licensePicker/LicensePickerScreen';
 import PointDetailScreen from '../features/pointDetail/PointDetailScreen';
 import DisplayNameFormScreen from '../features/profile/DisplayNameFormScreen';
 import PasswordFormScreen from '../features/profile/PasswordFormScreen';
 import ProfileScreen from '../features/profile/ProfileScreen';
 import SignInScreen from '../features/signIn/SignInScreen';
+import StartTreatmentScreen from '../features/startTreatment/StartTreatmentScreen';
 import SyncScreen from '../features/sync/SyncScreen';
 import WorkOrderListScreen from '../features/workOrderList/WorkOrderListScreen';
 import useUser from '../hooks/useUser';
@@ -38,6 +41,9 @@ const MainStack = () => {
         <Stack.Screen name="WorkOrderList" component={WorkOrderListScreen} />
         <Stack.Screen name="WorkOrder" component={WorkOrderTabs} />
         <Stack.Screen name="PointDetail" component={PointDetailScreen} />
+        <Stack.Screen name="ScanDevice" component={ScanDeviceScreen} />
+        <Stack.Screen name="DeviceReading" component={DeviceReadingScreen} />
+        <Stack.Screen name="StartTreatment" component={StartTreatmentScreen} />
         <Stack.Screen name="Profile" component={ProfileScreen} />
         <Stack.Screen
           name="DisplayNameForm"

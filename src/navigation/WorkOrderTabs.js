@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import Screen from '../controls/Screen';
 import TabBar from '../controls/TabBar';
+import DevicesScreen from '../features/devices/DevicesScreen';
 import PestsScreen from '../features/pests/PestsScreen';
 import PhotosScreen from '../features/photos/PhotosScreen';
 import PlanScreen from '../features/plan/PlanScreen';
@@ -8,8 +9,7 @@ import SiteScreen from '../features/site/SiteScreen';
 import WorkOrderActionBar from '../features/workOrder/controls/WorkOrderActionBar';
 import WorkOrderHeader from '../features/workOrder/controls/WorkOrderHeader';
 import InfoScreen from '../features/workOrder/InfoScreen';
-import useReferenceRecord from '../hooks/useReferenceRecord';
-import useWorkOrder from '../hooks/useWorkOrder';
+import useTreatmentType from '../hooks/useTreatmentType';
 
 const Tabs = createBottomTabNavigator();
 
@@ -35,8 +35,7 @@ function renderTabBar(tabBarProps) {
 
 const WorkOrderTabs = ({ route }) => {
   const { workOrderId } = route.params;
-  const { treatmentTypeId } = useWorkOrder(workOrderId, ['treatmentTypeId']);
-  const treatmentType = useReferenceRecord('treatmentTypes', treatmentTypeId);
+  const treatmentType = useTreatmentType(workOrderId);
   const getTabProps = icon => ({
     initialParams: { workOrderId },
     options: { icon },
@@ -72,6 +71,11 @@ const WorkOrderTabs = ({ route }) => {
             {...getTabProps('floor-plan')}
           />
         )}
+        <Tabs.Screen
+          name="Devices"
+          component={DevicesScreen}
+          {...getTabProps('bluetooth')}
+        />
         <Tabs.Screen
           name="Pests"
           component={PestsScreen}

@@ -4,10 +4,7 @@ import { findById } from '../utils/arrays';
 import { getCalendarDate } from '../utils/dates';
 import { DISCONNECTED } from './deviceSlice';
 import { selectReferenceData } from './referenceSelectors';
-import {
-  selectReadOnlyReason,
-  selectOwnOpenWorkOrders,
-} from './workOrderSelectors';
+import { selectReadOnlyReason, selectWorkOrders } from './workOrderSelectors';
 
 const NO_PAIRINGS = [];
 
@@ -53,7 +50,7 @@ export function selectOpenRun(state, deviceId, nowMs) {
         getCalendarDate(nowMs, timeZone),
       ),
     );
-  return selectOwnOpenWorkOrders(state)
+  return selectWorkOrders(state)
     .flatMap(workOrder => workOrder.treatmentRuns)
     .filter(
       run => run.deviceId === deviceId && isRunOpen(run) && canUpdateRun(run),

@@ -57,6 +57,18 @@ export const selectWorkOrder = createSelector(
   },
 );
 
+/** Returns every work order on this phone. Compare the result shallowly. */
+export function selectWorkOrders(state) {
+  const scopes = new Set([
+    ...Object.keys(state.serverData.snapshots),
+    ...Object.keys(state.outbox),
+  ]);
+  scopes.delete(BRANCH_SCOPE);
+  return [...scopes]
+    .map(workOrderId => selectWorkOrder(state, workOrderId))
+    .filter(Boolean);
+}
+
 function isOwnOpenWorkOrder(workOrder, userId) {
   return (
     workOrder.assigneeId === userId &&
@@ -70,14 +82,7 @@ function isOwnOpenWorkOrder(workOrder, userId) {
  * leave under gas. Compare the result shallowly.
  */
 export function selectOwnOpenWorkOrders(state) {
-  const scopes = new Set([
-    ...Object.keys(state.serverData.snapshots),
-    ...Object.keys(state.outbox),
-  ]);
-  scopes.delete(BRANCH_SCOPE);
-  return [...scopes]
-    .map(workOrderId => selectWorkOrder(state, workOrderId))
-    .filter(Boolean)
+  return selectWorkOrders(state)
     .filter(
       workOrder =>
         workOrder.hasRejectedGasRecord ||

@@ -8,7 +8,7 @@ const MAX_QUANTITY_COUNT = 8;
 
 /**
  * @typedef {object} MeasurementState
- * @property {'measuring' | 'done' | 'unstable' | 'failed' | 'cancelled'} status
+ * @property {'measuring' | 'done' | 'unstable' | 'failed' | 'idle'} status
  * @property {import('../../core/stabilization').Trace[]} traces One for each quantity.
  * @property {object[]} readings What can be saved, once the status is `done` or `unstable`.
  * @property {{ code: string, deviceCode?: string } | null} error
@@ -56,7 +56,7 @@ export function createMeasurement({ deviceId, mode, getNowMs, onEnd }) {
   }
 
   function cancelMeasurement() {
-    endMeasurement({ status: 'cancelled', traces: [] });
+    endMeasurement({ status: 'idle', traces: [] });
   }
 
   function finishMeasurement() {

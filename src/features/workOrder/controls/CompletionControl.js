@@ -5,6 +5,7 @@ import { useSelector } from 'react-redux';
 import AppText from '../../../controls/AppText';
 import Button from '../../../controls/Button';
 import ProgressBar from '../../../controls/ProgressBar';
+import { isRunOpen } from '../../../core/treatmentRuns';
 import useAction from '../../../hooks/useAction';
 import useReferenceRecord from '../../../hooks/useReferenceRecord';
 import useSession from '../../../hooks/useSession';
@@ -52,6 +53,7 @@ const CompletionControl = ({ workOrderId, onOpenScreen }) => {
       {isSheetOpen && (
         <CompletionSheet
           steps={steps}
+          hasOpenRun={workOrder.treatmentRuns.some(isRunOpen)}
           isCompleting={isCompleting}
           onOpenStep={handleOpenStep}
           onComplete={handleComplete}

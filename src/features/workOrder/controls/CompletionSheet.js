@@ -1,3 +1,4 @@
+import Banner from '../../../controls/Banner';
 import Button from '../../../controls/Button';
 import Icon from '../../../controls/Icon';
 import ListRow from '../../../controls/ListRow';
@@ -7,6 +8,7 @@ import { formatCount } from '../../../utils/text';
 
 const CompletionSheet = ({
   steps,
+  hasOpenRun,
   isCompleting,
   onOpenStep,
   onComplete,
@@ -46,6 +48,16 @@ const CompletionSheet = ({
       }
       onClose={onClose}
     >
+      {hasOpenRun && (
+        <Banner
+          isInline
+          tone="warning"
+          icon="alert-outline"
+          message="A treatment is still open. Completing the order does not stop the unit or record its end."
+          actionLabel="View"
+          onAction={() => onOpenStep({ screen: 'Devices' })}
+        />
+      )}
       <RowGroup>
         {missingSteps.map(step => (
           <ListRow

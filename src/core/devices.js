@@ -1,0 +1,27 @@
+import { DEVICE_TYPES } from './deviceTypes';
+
+const LOW_BATTERY_PCT = 20;
+
+export const CONNECTION_LABELS = {
+  connected: 'Connected',
+  connecting: 'Connecting',
+  disconnected: 'Not connected',
+};
+
+/** Returns "Gas meter GM-20417". */
+export function formatDeviceName({ deviceType, serial }) {
+  return `${DEVICE_TYPES[deviceType].label} ${serial}`;
+}
+
+export function isBatteryLow({ batteryPct }) {
+  return batteryPct !== null && batteryPct <= LOW_BATTERY_PCT;
+}
+
+/** Returns null if `treatmentType` allows the device's type. */
+export function getDeviceTypeWarning({ deviceType }, treatmentType) {
+  if (treatmentType.deviceTypes.includes(deviceType)) {
+    return null;
+  }
+  const label = DEVICE_TYPES[deviceType].label.toLowerCase();
+  return `${treatmentType.name} does not use a ${label}.`;
+}

@@ -1,0 +1,6 @@
+import { useSelector } from 'react-redux';
+import { selectPairedDevices } from '../store/deviceSelectors';
+
+const usePairedDevices = () => useSelector(selectPairedDevices);
+
+export default usePairedDevices;
