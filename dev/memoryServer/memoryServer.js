@@ -7,6 +7,7 @@ import { overviewRoutes } from './routes/overviewRoutes';
 import { photoRoutes } from './routes/photoRoutes';
 import { profileRoutes } from './routes/profileRoutes';
 import { setupRoutes } from './routes/setupRoutes';
+import { seriesRoutes } from './routes/seriesRoutes';
 import { syncRoutes } from './routes/syncRoutes';
 import { teamRoutes } from './routes/teamRoutes';
 import { workOrderRoutes } from './routes/workOrderRoutes';
@@ -20,6 +21,7 @@ const HANDLERS = {
   ...photoRoutes,
   ...profileRoutes,
   ...setupRoutes,
+  ...seriesRoutes,
   ...syncRoutes,
   ...teamRoutes,
   ...workOrderRoutes,

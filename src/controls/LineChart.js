@@ -115,12 +115,14 @@ const Axes = ({ layout }) => {
  * @param {object} props
  * @param {string} props.label Read by screen readers.
  * @param {{ points: { x: number, y: number }[], isMuted?: boolean, isLive?: boolean }[]} props.series
+ * @param {number[]} [props.minDomain] Values that the y axis always includes.
  * @param {number} [props.threshold] Drawn as a dashed line.
  * @param {{ min: number, max: number, fromX?: number }} [props.band] Drawn as a tinted range.
  */
 const LineChart = ({
   label,
   series,
+  minDomain = [],
   threshold,
   band,
   hasAxisLabels = true,
@@ -134,7 +136,9 @@ const LineChart = ({
     visibleSeries.length > 0 &&
     buildChartLayout({
       points: visibleSeries.flatMap(({ points }) => points),
-      extraValues: [threshold, band?.min, band?.max].filter(Number.isFinite),
+      extraValues: [...minDomain, threshold, band?.min, band?.max].filter(
+        Number.isFinite,
+      ),
       width,
       height,
       hasAxisLabels,

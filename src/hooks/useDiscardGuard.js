@@ -2,6 +2,15 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import useConfirmation from './useConfirmation';
 
+export const DISCARD_CONFIRMATION = {
+  title: 'Discard your changes?',
+  message: 'What you entered here has not been saved.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  isDestructive: true,
+  ...dialogText,
+};
+
 /**
  * Asks before the user leaves a screen whose form `isDirty`. `dialogText` replaces parts of the question.
  *
@@ -14,15 +23,7 @@ const useDiscardGuard = (isDirty, dialogText) => {
 
   usePreventRemove(isDirty, async ({ data }) => {
     const canLeave =
-      isSaved.current ||
-      (await requestConfirmation({
-        title: 'Discard your changes?',
-        message: 'What you entered here has not been saved.',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-        isDestructive: true,
-        ...dialogText,
-      }));
+      isSaved.current || (await requestConfirmation(DISCARD_CONFIRMATION));
     if (canLeave) {
       navigation.dispatch(data.action);
     }

@@ -1,17 +1,12 @@
 import useConfirmation from './useConfirmation';
+import { DISCARD_CONFIRMATION } from './useDiscardGuard';
 
 /** Returns the props of a Sheet that asks before it closes with unsaved input. */
 const useSheetDiscardGuard = ({ hasUnsavedInput, onClose }) => {
   const requestConfirmation = useConfirmation();
 
   const confirmClose = async () => {
-    const isConfirmed = await requestConfirmation({
-      title: 'Discard your changes?',
-      message: 'What you entered here has not been saved.',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      isDestructive: true,
-    });
+    const isConfirmed = await requestConfirmation(DISCARD_CONFIRMATION);
     if (isConfirmed) {
       onClose();
     }

@@ -18,6 +18,7 @@ import PasswordFormScreen from '../features/profile/PasswordFormScreen';
 import ProfileScreen from '../features/profile/ProfileScreen';
 import SignInScreen from '../features/signIn/SignInScreen';
 import StartTreatmentScreen from '../features/startTreatment/StartTreatmentScreen';
+import SiteHistoryScreen from '../features/siteHistory/SiteHistoryScreen';
 import SyncScreen from '../features/sync/SyncScreen';
 import WorkOrderListScreen from '../features/workOrderList/WorkOrderListScreen';
 import useUser from '../hooks/useUser';
@@ -76,6 +77,7 @@ const MainStack = () => {
             name="TreatmentProfileForm"
             component={TreatmentProfileFormScreen}
           />
+          <Stack.Screen name="SiteHistory" component={SiteHistoryScreen} />
         </Stack.Group>
       )}
     </Stack.Navigator>

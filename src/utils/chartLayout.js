@@ -1,6 +1,6 @@
 import { scaleLinear, scaleTime } from 'd3-scale';
 import { area, line } from 'd3-shape';
-import { formatTime } from './dates';
+import { formatDayAndMonth, formatTime } from './dates';
 import { formatNumber } from './numbers';
 
 const PADDING = 8;
@@ -10,18 +10,13 @@ const CHARACTER_WIDTH = 7.5;
 const Y_TICK_COUNT = 3;
 const MAX_TICK_FRACTION_DIGITS = 6;
 
-const dayFormatter = new Intl.DateTimeFormat(undefined, {
-  day: 'numeric',
-  month: 'short',
-});
-
 function getExtent(values) {
   return [Math.min(...values), Math.max(...values)];
 }
 
 function formatTimeTick(date) {
   const isMidnight = date.getHours() === 0 && date.getMinutes() === 0;
-  return isMidnight ? dayFormatter.format(date) : formatTime(date);
+  return isMidnight ? formatDayAndMonth(date) : formatTime(date);
 }
 
 function listTimeTicks(scaleX) {

@@ -9,6 +9,10 @@ const dateFormatter = new Intl.DateTimeFormat(undefined, {
   month: 'short',
   year: 'numeric',
 });
+const dayAndMonthFormatter = new Intl.DateTimeFormat(undefined, {
+  day: 'numeric',
+  month: 'short',
+});
 const weekdayFormatter = new Intl.DateTimeFormat(undefined, {
   weekday: 'long',
   day: 'numeric',
@@ -49,6 +53,11 @@ export function formatTime(instant) {
 /** Formats an instant or a YYYY-MM-DD date. dayjs reads the latter as local; Date would as UTC. */
 export function formatDate(value) {
   return dateFormatter.format(dayjs(value).toDate());
+}
+
+/** Returns "8 Jan". */
+export function formatDayAndMonth(instant) {
+  return dayAndMonthFormatter.format(new Date(instant));
 }
 
 /** Returns "Friday 8 January". */

@@ -1,3 +1,4 @@
+import RepeatVisitSection from '../../components/RepeatVisitSection';
 import WorkOrderStatusChip from '../../components/WorkOrderStatusChip';
 import AppText from '../../controls/AppText';
 import Card from '../../controls/Card';
@@ -77,6 +78,7 @@ const InfoScreen = ({ route }) => {
           </Card>
         </>
       )}
+      <RepeatVisitSection workOrderId={route.params.workOrderId} />
     </ScreenScrollView>
   );
 };

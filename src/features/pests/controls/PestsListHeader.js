@@ -4,10 +4,10 @@ import PestLevelChip from '../../../components/PestLevelChip';
 import Button from '../../../controls/Button';
 import Card from '../../../controls/Card';
 import ChipRow from '../../../controls/ChipRow';
+import ExpandableRowCard from '../../../controls/ExpandableRowCard';
 import FilterChip from '../../../controls/FilterChip';
 import IconText from '../../../controls/IconText';
 import ListRow from '../../../controls/ListRow';
-import RowCard from '../../../controls/RowCard';
 import SectionTitle from '../../../controls/SectionTitle';
 import { summarizeSpecies } from '../../../core/pestEntries';
 import { SPACING } from '../../../themes/tokens';
@@ -28,8 +28,9 @@ const PestsListHeader = ({ workOrder, filter, canAddPoint, onAddPoint }) => {
           <IconText icon="bug-outline">No species recorded</IconText>
         </Card>
       ) : (
-        <RowCard>
-          {speciesSummaries.map(({ species, level, pointCount }) => (
+        <ExpandableRowCard
+          items={speciesSummaries}
+          renderRow={({ species, level, pointCount }) => (
             <ListRow
               key={species}
               title={species}
@@ -40,8 +41,8 @@ const PestsListHeader = ({ workOrder, filter, canAddPoint, onAddPoint }) => {
               }
               trailing={<PestLevelChip level={level} />}
             />
-          ))}
-        </RowCard>
+          )}
+        />
       )}
       <View style={[styles.titleRow, canAddPoint && styles.titleRowWithButton]}>
         <SectionTitle>Points</SectionTitle>

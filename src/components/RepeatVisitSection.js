@@ -1,0 +1,151 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import Button from '../controls/Button';
+import Icon from '../controls/Icon';
+import ListRow from '../controls/ListRow';
+import RowCard from '../controls/RowCard';
+import SectionTitle from '../controls/SectionTitle';
+import { getErrorMessage } from '../core/errorMessages';
+import { REPEAT_INTERVALS } from '../core/repeatIntervals';
+import { getConfirmedStatus, isWorkOrderOpen } from '../core/workOrders';
+import useAction from '../hooks/useAction';
+import useConfirmation from '../hooks/useConfirmation';
+import useNow from '../hooks/useNow';
+import useSession from '../hooks/useSession';
+import useSiteHistory from '../hooks/useSiteHistory';
+import useUser from '../hooks/useUser';
+import useWorkOrder from '../hooks/useWorkOrder';
+import { formatDate, formatDateTime } from '../utils/dates';
+import { joinDetails } from '../utils/text';
+import { showSuccessToast } from '../utils/toasts';
+import FollowUpSheet from './FollowUpSheet';
+
+const DISPLAYED_FIELDS = [
+  'isCompletionPending',
+  'previousVisits',
+  'repeatInterval',
+  'seriesId',
+  'status',
+];
+
+/** On a completed work order, the server also clears the interval of the series' open visit. */
+const EndSeriesButton = ({ workOrderId }) => {
+  const { edits } = useSession();
+  const record = useWorkOrder(workOrderId, ['fieldEditedAt']);
+  const requestConfirmation = useConfirmation();
+
+  const [handlePress] = useAction(async () => {
+    const isConfirmed = await requestConfirmation({
+      title: 'End this series?',
+      message:
+        'Visits that are already scheduled stay. No more are created after them.',
+      confirmLabel: 'End series',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await edits.saveEdit({
+        type: 'workOrder.update',
+        workOrderId,
+        record,
+        values: { repeatInterval: null },
+      });
+      showSuccessToast('Series ended');
+    }
+  });
+
+  return <Button variant="text" label="End series" onPress={handlePress} />;
+};
+
+const RepeatVisitSection = ({ workOrderId }) => {
+  const navigation = useNavigation();
+  const workOrder = useWorkOrder(workOrderId, DISPLAYED_FIELDS);
+  const isCoordinator = useUser().role === 'coordinator';
+  const nowMs = useNow();
+  const [isScheduling, setIsScheduling] = useState(false);
+
+  const status = getConfirmedStatus(workOrder);
+  const canSchedule = isCoordinator && status === 'completed';
+  const canOpenHistory = isCoordinator && workOrder.seriesId !== null;
+  const history = useSiteHistory(workOrderId, {
+    enabled: canSchedule && canOpenHistory,
+  });
+  const nextVisits = canSchedule ? history.data?.openVisits ?? [] : [];
+  // A closed visit keeps its interval after the series ends, so only an open visit's counts.
+  const openVisits = isWorkOrderOpen({ status }) ? [workOrder] : nextVisits;
+  const recurringVisit = openVisits.find(visit => visit.repeatInterval);
+  const isRecurring = Boolean(workOrder.repeatInterval && recurringVisit);
+  const [previousVisit] = workOrder.previousVisits;
+
+  if (!isRecurring && !previousVisit && !canSchedule && !canOpenHistory) {
+    return null;
+  }
+  return (
+    <>
+      <SectionTitle>Repeat visits</SectionTitle>
+      <RowCard>
+        {isRecurring && (
+          <ListRow
+            leading={<Icon name="repeat" />}
+            title={REPEAT_INTERVALS[recurringVisit.repeatInterval].label}
+            trailing={
+              isCoordinator && <EndSeriesButton workOrderId={workOrderId} />
+            }
+          />
+        )}
+        {previousVisit && (
+          <ListRow
+            leading={<Icon name="history" />}
+            title="Previous visit"
+            subtitle={formatDate(previousVisit.completedAt)}
+          />
+        )}
+        {nextVisits.map(visit => (
+          <ListRow
+            key={visit.id}
+            leading={<Icon name="calendar-clock-outline" />}
+            title="Scheduled visit"
+            subtitle={joinDetails([
+              formatDateTime(visit.scheduledAt, nowMs),
+              visit.code,
+            ])}
+            onPress={() =>
+              navigation.push('WorkOrder', { workOrderId: visit.id })
+            }
+          />
+        ))}
+        {canSchedule && history.isLoadingError && (
+          <ListRow
+            leading={<Icon name="cloud-alert-outline" color="warning" />}
+            title="Scheduled visits did not load"
+            subtitle={getErrorMessage(history.error)}
+            trailing={<Icon name="refresh" />}
+            onPress={() => history.refetch()}
+          />
+        )}
+        {canOpenHistory && (
+          <ListRow
+            leading={<Icon name="chart-line" />}
+            title="Site history"
+            subtitle="Every visit, and each point’s trend"
+            onPress={() => navigation.navigate('SiteHistory', { workOrderId })}
+          />
+        )}
+        {canSchedule && (
+          <ListRow
+            leading={<Icon name="calendar-plus" color="primary" />}
+            title="Schedule follow-up"
+            onPress={() => setIsScheduling(true)}
+          />
+        )}
+      </RowCard>
+      {isScheduling && (
+        <FollowUpSheet
+          workOrderId={workOrderId}
+          onClose={() => setIsScheduling(false)}
+        />
+      )}
+    </>
+  );
+};
+
+export default RepeatVisitSection;
