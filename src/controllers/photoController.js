@@ -118,10 +118,10 @@ export function createPhotoController({
     await outbox.dismissEntries(unsentEntries);
   }
 
-  async function downloadFile(photoId, variant) {
+  async function downloadFile(photoId, variant, apiPath) {
     const path = getPhotoPath(photoId, variant);
     await files.downloadFile(
-      api.getDownloadSource(`/photos/${photoId}/${variant}`),
+      api.getDownloadSource(`${apiPath}/${variant}`),
       path,
     );
     if (isStopped) {
@@ -135,8 +135,13 @@ export function createPhotoController({
    * Concurrent calls for one file share one download.
    *
    * @param {'content' | 'thumbnail'} variant
+   * @param {string} [apiPath] Where the API serves the variants. A late photo has its own.
    */
-  async function downloadPhoto(photoId, variant) {
+  async function downloadPhoto(
+    photoId,
+    variant,
+    apiPath = `/photos/${photoId}`,
+  ) {
     if (isStopped || selectHasPhotoFile(store.getState(), photoId, variant)) {
       return;
     }
@@ -144,7 +149,7 @@ export function createPhotoController({
     if (!downloadsByPath.has(path)) {
       downloadsByPath.set(
         path,
-        downloadFile(photoId, variant).finally(() =>
+        downloadFile(photoId, variant, apiPath).finally(() =>
           downloadsByPath.delete(path),
         ),
       );

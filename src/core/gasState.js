@@ -9,6 +9,7 @@ import {
   listClearanceBlockers,
   listFumigantApplications,
   listGasLimits,
+  listPointChecks,
   MAX_CLOCK_SKEW_MS,
 } from './clearance';
 
@@ -100,6 +101,33 @@ export function applyRejectedGasRecords(view, rejectedMutations) {
     clearedBy: null,
     hasRejectedGasRecord: true,
   };
+}
+
+/**
+ * Returns whether `entries` include a fumigant application or a reading above the limit.
+ *
+ * @param {import('../api/schema').HistoryEntry[]} entries
+ */
+export function hasGasRecord(entries, { workOrder, products }) {
+  const limits = listGasLimits(workOrder);
+  return entries.some(
+    ({ type, payload }) =>
+      (type === 'productApplication.create' &&
+        findById(products, payload.productId)?.fumigant) ||
+      (type === 'reading.create' && isAboveLimit(payload, limits)),
+  );
+}
+
+/** Returns the checks that the clearance of `view` was issued on. */
+export function listIssuedChecks(view) {
+  const readings = view.readings.filter(reading =>
+    isTakenByClearance(view, reading),
+  );
+  // A point without a reading was added after the clearance.
+  return listPointChecks(
+    { ...view, readings },
+    Date.parse(view.clearedAt),
+  ).filter(check => check.reading);
 }
 
 function startAeration(view, { editedAt }) {

@@ -1,7 +1,5 @@
-import { formatNumber } from '../utils/numbers';
+import { formatMeasurement } from './quantities';
 
-// A rodenticide can contain as little as 0.0025 %.
-const PERCENTAGE_DIGIT_COUNT = 6;
 const SMALLER_UNITS = new Map([
   ['kg', 'g'],
   ['l', 'mL'],
@@ -58,8 +56,24 @@ export function formatActiveIngredient({
   activeIngredient,
   activeIngredientPct,
 }) {
-  return `${activeIngredient} ${formatNumber(
-    activeIngredientPct,
-    PERCENTAGE_DIGIT_COUNT,
-  )} %`;
+  const percentage = formatMeasurement({
+    value: activeIngredientPct,
+    unit: '%',
+  });
+  return `${activeIngredient} ${percentage}`;
+}
+
+export function formatAmount({ amount, unit }) {
+  return formatMeasurement({ value: amount, unit });
+}
+
+/** Returns what the technician entered for `application`, by label. */
+export function getApplicationDetails(application) {
+  return {
+    Amount: formatAmount(application),
+    Lot: application.lot,
+    Method: application.method,
+    Treated: application.treatedSite,
+    'Target pest': application.targetPest,
+  };
 }

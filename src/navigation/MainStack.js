@@ -9,17 +9,26 @@ import TreatmentProfilesScreen from '../features/branchSetup/TreatmentProfilesSc
 import TreatmentTypeFormScreen from '../features/branchSetup/TreatmentTypeFormScreen';
 import TreatmentTypesScreen from '../features/branchSetup/TreatmentTypesScreen';
 import InviteFormScreen from '../features/branchTeam/InviteFormScreen';
+import CompletedOrdersScreen from '../features/completedOrders/CompletedOrdersScreen';
 import DeviceReadingScreen from '../features/deviceReading/DeviceReadingScreen';
 import ScanDeviceScreen from '../features/devices/ScanDeviceScreen';
+import ExportScreen from '../features/export/ExportScreen';
+import HistoryScreen from '../features/history/HistoryScreen';
+import LateRecordsScreen from '../features/lateRecords/LateRecordsScreen';
 import LicensePickerScreen from '../features/licensePicker/LicensePickerScreen';
 import PointDetailScreen from '../features/pointDetail/PointDetailScreen';
+import ProductFormScreen from '../features/products/ProductFormScreen';
+import ProductsScreen from '../features/products/ProductsScreen';
 import DisplayNameFormScreen from '../features/profile/DisplayNameFormScreen';
 import PasswordFormScreen from '../features/profile/PasswordFormScreen';
 import ProfileScreen from '../features/profile/ProfileScreen';
 import SignInScreen from '../features/signIn/SignInScreen';
-import StartTreatmentScreen from '../features/startTreatment/StartTreatmentScreen';
 import SiteHistoryScreen from '../features/siteHistory/SiteHistoryScreen';
+import StartTreatmentScreen from '../features/startTreatment/StartTreatmentScreen';
 import SyncScreen from '../features/sync/SyncScreen';
+import ClearanceScreen from '../features/treatmentRecord/ClearanceScreen';
+import ProductApplicationFormScreen from '../features/treatmentRecord/ProductApplicationFormScreen';
+import TreatmentRecordScreen from '../features/treatmentRecord/TreatmentRecordScreen';
 import WorkOrderListScreen from '../features/workOrderList/WorkOrderListScreen';
 import useUser from '../hooks/useUser';
 import BranchTabs from './BranchTabs';
@@ -45,6 +54,19 @@ const MainStack = () => {
         <Stack.Screen name="ScanDevice" component={ScanDeviceScreen} />
         <Stack.Screen name="DeviceReading" component={DeviceReadingScreen} />
         <Stack.Screen name="StartTreatment" component={StartTreatmentScreen} />
+        <Stack.Screen
+          name="CompletedOrders"
+          component={CompletedOrdersScreen}
+        />
+        <Stack.Screen
+          name="TreatmentRecord"
+          component={TreatmentRecordScreen}
+        />
+        <Stack.Screen
+          name="ProductApplicationForm"
+          component={ProductApplicationFormScreen}
+        />
+        <Stack.Screen name="Clearance" component={ClearanceScreen} />
         <Stack.Screen name="Profile" component={ProfileScreen} />
         <Stack.Screen
           name="DisplayNameForm"
@@ -78,6 +100,11 @@ const MainStack = () => {
             component={TreatmentProfileFormScreen}
           />
           <Stack.Screen name="SiteHistory" component={SiteHistoryScreen} />
+          <Stack.Screen name="Products" component={ProductsScreen} />
+          <Stack.Screen name="ProductForm" component={ProductFormScreen} />
+          <Stack.Screen name="Export" component={ExportScreen} />
+          <Stack.Screen name="History" component={HistoryScreen} />
+          <Stack.Screen name="LateRecords" component={LateRecordsScreen} />
         </Stack.Group>
       )}
     </Stack.Navigator>

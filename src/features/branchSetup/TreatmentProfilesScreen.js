@@ -1,9 +1,9 @@
+import SetupRecordList from '../../components/SetupRecordList';
 import EmptyState from '../../controls/EmptyState';
 import { DEVICE_TYPES } from '../../core/deviceTypes';
 import { formatMeasurement } from '../../core/quantities';
 import useReferenceData from '../../hooks/useReferenceData';
 import { formatDuration } from '../../utils/dates';
-import SetupRecordList from './pages/SetupRecordList';
 
 const MINUTE_MS = 60000;
 

@@ -1,9 +1,9 @@
+import SetupRecordList from '../../components/SetupRecordList';
 import EmptyState from '../../controls/EmptyState';
 import { DEVICE_TYPES } from '../../core/deviceTypes';
 import { getTreatmentIcon } from '../../core/treatmentTypes';
 import useReferenceData from '../../hooks/useReferenceData';
 import { joinDetails } from '../../utils/text';
-import SetupRecordList from './pages/SetupRecordList';
 
 function describeType({
   requiresPlan,

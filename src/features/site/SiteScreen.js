@@ -5,6 +5,7 @@ import Card from '../../controls/Card';
 import ScreenScrollView from '../../controls/ScreenScrollView';
 import useReadOnlyReason from '../../hooks/useReadOnlyReason';
 import SiteFieldRow from './controls/SiteFieldRow';
+import TreatmentRecordCard from './controls/TreatmentRecordCard';
 
 const SiteScreen = ({ route }) => {
   const { workOrderId } = route.params;
@@ -14,6 +15,7 @@ const SiteScreen = ({ route }) => {
 
   return (
     <ScreenScrollView>
+      <TreatmentRecordCard workOrderId={workOrderId} />
       <Card>
         <View>
           <AppText role="heading" variant="bodyStrong">

@@ -11,16 +11,24 @@ import { DEVICE_TYPES } from '../../core/deviceTypes';
 import { getTreatmentIcon } from '../../core/treatmentTypes';
 import useNow from '../../hooks/useNow';
 import useReferenceRecord from '../../hooks/useReferenceRecord';
+import useUser from '../../hooks/useUser';
 import useWorkOrder from '../../hooks/useWorkOrder';
 import { formatDateTime } from '../../utils/dates';
+import CoordinatorLinks from './controls/CoordinatorLinks';
+import LateRecordsNotice from './controls/LateRecordsNotice';
+import ProblemNotice from './controls/ProblemNotice';
+import ReportProblemButton from './controls/ReportProblemButton';
 
 const DISPLAYED_FIELDS = [
   'addressLabel',
+  'assigneeId',
   'clientName',
+  'code',
   'completedAt',
   'isCompletionPending',
   'licenseId',
   'notes',
+  'reviewedAt',
   'scheduledAt',
   'startedAt',
   'status',
@@ -28,12 +36,15 @@ const DISPLAYED_FIELDS = [
 ];
 
 const InfoScreen = ({ route }) => {
-  const workOrder = useWorkOrder(route.params.workOrderId, DISPLAYED_FIELDS);
+  const { workOrderId } = route.params;
+  const workOrder = useWorkOrder(workOrderId, DISPLAYED_FIELDS);
   const treatmentType = useReferenceRecord(
     'treatmentTypes',
     workOrder.treatmentTypeId,
   );
   const license = useReferenceRecord('licenses', workOrder.licenseId);
+  const assignee = useReferenceRecord('users', workOrder.assigneeId);
+  const isCoordinator = useUser().role === 'coordinator';
   const nowMs = useNow();
   const deviceLabels = treatmentType.deviceTypes.map(
     deviceType => DEVICE_TYPES[deviceType].label,
@@ -49,10 +60,17 @@ const InfoScreen = ({ route }) => {
           chip={<WorkOrderStatusChip workOrder={workOrder} />}
         />
       </Card>
+      {isCoordinator && workOrder.code && (
+        <LateRecordsNotice workOrderId={workOrderId} />
+      )}
+      <ProblemNotice workOrderId={workOrderId} canResolve={isCoordinator} />
       <SectionTitle>From the branch</SectionTitle>
       <RowCard>
         <DetailRow label="Client" value={workOrder.clientName} />
         <DetailRow label="Address" value={workOrder.addressLabel} />
+        {isCoordinator && assignee && (
+          <DetailRow label="Technician" value={assignee.displayName} />
+        )}
         {license && <DetailRow label="License" value={license.number} />}
         {deviceLabels.length > 0 && (
           <DetailRow label="Devices" value={deviceLabels.join('\n')} />
@@ -69,6 +87,12 @@ const InfoScreen = ({ route }) => {
             value={formatDateTime(workOrder.completedAt, nowMs)}
           />
         )}
+        {isCoordinator && workOrder.reviewedAt && (
+          <DetailRow
+            label="Reviewed"
+            value={formatDateTime(workOrder.reviewedAt, nowMs)}
+          />
+        )}
       </RowCard>
       {workOrder.notes !== '' && (
         <>
@@ -78,7 +102,9 @@ const InfoScreen = ({ route }) => {
           </Card>
         </>
       )}
-      <RepeatVisitSection workOrderId={route.params.workOrderId} />
+      <RepeatVisitSection workOrderId={workOrderId} />
+      {isCoordinator && <CoordinatorLinks workOrderId={workOrderId} />}
+      <ReportProblemButton workOrderId={workOrderId} />
     </ScreenScrollView>
   );
 };

@@ -3,6 +3,8 @@ import {
   listUncheckedPoints,
   MIN_OUTLINE_VERTEX_COUNT,
 } from '../../core/completion';
+import { evaluateExposure, getExposureTarget } from '../../core/exposure';
+import { describeExposureTarget, formatSeconds } from '../../core/exposureText';
 import { SITE_FIELDS } from '../../core/siteFields';
 import { formatNumber } from '../../utils/numbers';
 import { formatCount, formatList, joinDetails } from '../../utils/text';
@@ -26,7 +28,25 @@ export function listCompletionSteps({ workOrder, treatmentType, draft }) {
   if (treatmentType.requiresPlan || workOrder.points.length > 0) {
     steps.push(describePointStep(workOrder, missing));
   }
+  if (treatmentType.requiresProduct) {
+    steps.push(describeProductStep(workOrder, missing));
+  }
+  if (missing.has('clearance') || workOrder.clearedAt) {
+    steps.push(describeClearanceStep(missing));
+  }
   return steps;
+}
+
+/** Returns the warning for a missed exposure target, which does not block Complete, or null. */
+export function describeMissedTarget(workOrder, treatmentType) {
+  const target = getExposureTarget(workOrder, treatmentType);
+  const exposure = target && evaluateExposure(workOrder, target);
+  if (!target || exposure?.isReached) {
+    return null;
+  }
+  const actual = formatSeconds(exposure?.worst.holdDurationSeconds ?? 0);
+  const expected = describeExposureTarget(target);
+  return `Exposure target not reached: ${actual} of ${expected}. The report will say so.`;
 }
 
 function buildDoneStep(screen, title, detail) {
@@ -113,6 +133,32 @@ function describePointStep(workOrder, missing) {
     'Points',
     `${formatCount(workOrder.points.length, 'point')} checked`,
   );
+}
+
+function describeProductStep({ productApplications }, missing) {
+  if (missing.has('product')) {
+    return buildMissingStep(
+      'TreatmentRecord',
+      'Record the product',
+      'No product recorded yet',
+    );
+  }
+  return buildDoneStep(
+    'TreatmentRecord',
+    'Products',
+    `${formatCount(productApplications.length, 'product')} recorded`,
+  );
+}
+
+function describeClearanceStep(missing) {
+  if (missing.has('clearance')) {
+    return buildMissingStep(
+      'TreatmentRecord',
+      'Aerate and issue clearance',
+      'The site is still under gas',
+    );
+  }
+  return buildDoneStep('TreatmentRecord', 'Clearance', 'Cleared for entry');
 }
 
 function describeUncheckedPoints(workOrder) {

@@ -14,6 +14,7 @@ import useOwnOpenWorkOrders from '../../hooks/useOwnOpenWorkOrders';
 import useReferenceRecord from '../../hooks/useReferenceRecord';
 import useSyncNow from '../../hooks/useSyncNow';
 import useToday from '../../hooks/useToday';
+import CompletedOrdersLink from './controls/CompletedOrdersLink';
 import WorkOrderListHeader from './controls/WorkOrderListHeader';
 import WorkOrderRow from './items/WorkOrderRow';
 import { buildListRows, searchWorkOrders } from './listRows';
@@ -105,6 +106,13 @@ const WorkOrderListScreen = ({ navigation, route }) => {
               ))}
             </ChipRow>
           </>
+        }
+        ListFooterComponent={
+          <CompletedOrdersLink
+            onPress={() =>
+              navigation.navigate('CompletedOrders', { licenseId })
+            }
+          />
         }
         ListEmptyComponent={
           isFiltered ? (

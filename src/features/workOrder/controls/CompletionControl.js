@@ -13,7 +13,7 @@ import useWorkOrder from '../../../hooks/useWorkOrder';
 import { selectDraft } from '../../../store/workOrderSelectors';
 import { SPACING } from '../../../themes/tokens';
 import { showSuccessToast } from '../../../utils/toasts';
-import { listCompletionSteps } from '../completionSteps';
+import { describeMissedTarget, listCompletionSteps } from '../completionSteps';
 import CompletionSheet from './CompletionSheet';
 
 const CompletionControl = ({ workOrderId, onOpenScreen }) => {
@@ -35,9 +35,9 @@ const CompletionControl = ({ workOrderId, onOpenScreen }) => {
     showSuccessToast('Order completed');
     navigation.goBack();
   });
-  const handleOpenStep = step => {
+  const handleOpenScreen = name => {
     setIsSheetOpen(false);
-    onOpenScreen(step.screen);
+    onOpenScreen(name);
   };
 
   return (
@@ -54,8 +54,9 @@ const CompletionControl = ({ workOrderId, onOpenScreen }) => {
         <CompletionSheet
           steps={steps}
           hasOpenRun={workOrder.treatmentRuns.some(isRunOpen)}
+          exposureWarning={describeMissedTarget(workOrder, treatmentType)}
           isCompleting={isCompleting}
-          onOpenStep={handleOpenStep}
+          onOpenScreen={handleOpenScreen}
           onComplete={handleComplete}
           onClose={() => setIsSheetOpen(false)}
         />

@@ -9,8 +9,9 @@ import { formatCount } from '../../../utils/text';
 const CompletionSheet = ({
   steps,
   hasOpenRun,
+  exposureWarning,
   isCompleting,
-  onOpenStep,
+  onOpenScreen,
   onComplete,
   onClose,
 }) => {
@@ -55,7 +56,17 @@ const CompletionSheet = ({
           icon="alert-outline"
           message="A treatment is still open. Completing the order does not stop the unit or record its end."
           actionLabel="View"
-          onAction={() => onOpenStep({ screen: 'Devices' })}
+          onAction={() => onOpenScreen('Devices')}
+        />
+      )}
+      {exposureWarning && (
+        <Banner
+          isInline
+          tone="warning"
+          icon="alert-outline"
+          message={exposureWarning}
+          actionLabel="View"
+          onAction={() => onOpenScreen('TreatmentRecord')}
         />
       )}
       <RowGroup>
@@ -65,7 +76,7 @@ const CompletionSheet = ({
             leading={<Icon name="alert-circle-outline" color="warning" />}
             title={step.title}
             subtitle={step.detail}
-            onPress={() => onOpenStep(step)}
+            onPress={() => onOpenScreen(step.screen)}
           />
         ))}
         {doneSteps.map(step => (

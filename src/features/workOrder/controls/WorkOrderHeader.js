@@ -1,5 +1,6 @@
 import ReadOnlyBanner from '../../../components/ReadOnlyBanner';
 import ScreenHeader from '../../../components/ScreenHeader';
+import UnderGasBanner from '../../../components/UnderGasBanner';
 import { getStatusLabel } from '../../../core/workOrders';
 import useWorkOrder from '../../../hooks/useWorkOrder';
 import { joinDetails } from '../../../utils/text';
@@ -10,6 +11,7 @@ const WorkOrderHeader = ({ workOrderId }) => {
     'code',
     'status',
     'isCompletionPending',
+    'underGasSince',
   ]);
 
   return (
@@ -18,6 +20,7 @@ const WorkOrderHeader = ({ workOrderId }) => {
         title={workOrder.clientName}
         subtitle={joinDetails([workOrder.code, getStatusLabel(workOrder)])}
       />
+      {workOrder.underGasSince && <UnderGasBanner />}
       <ReadOnlyBanner workOrderId={workOrderId} />
     </>
   );

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import PendingCompletionBanner from '../../../components/PendingCompletionBanner';
 import WorkOrderCard from '../../../components/WorkOrderCard';
+import IconText from '../../../controls/IconText';
 import { formatDate, formatTime } from '../../../utils/dates';
 
 const WorkOrderRow = ({ workOrder, isOverdue, onOpen }) => {
@@ -14,6 +15,11 @@ const WorkOrderRow = ({ workOrder, isOverdue, onOpen }) => {
       timeLabel={timeLabel}
       onPress={() => onOpen(workOrder.id)}
     >
+      {workOrder.isRemoved && (
+        <IconText icon="account-switch-outline" color="danger">
+          This order was reassigned. Warn your branch about the gas.
+        </IconText>
+      )}
       {workOrder.isCompletionPending && (
         <PendingCompletionBanner isInline workOrderId={workOrder.id} />
       )}

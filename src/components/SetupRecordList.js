@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import ScreenHeader from '../../../components/ScreenHeader';
-import BottomBar from '../../../controls/BottomBar';
-import Button from '../../../controls/Button';
-import IconBadge from '../../../controls/IconBadge';
-import ListRow from '../../../controls/ListRow';
-import RowCard from '../../../controls/RowCard';
-import Screen from '../../../controls/Screen';
-import ScreenScrollView from '../../../controls/ScreenScrollView';
+import BottomBar from '../controls/BottomBar';
+import Button from '../controls/Button';
+import IconBadge from '../controls/IconBadge';
+import ListRow from '../controls/ListRow';
+import RowCard from '../controls/RowCard';
+import Screen from '../controls/Screen';
+import ScreenScrollView from '../controls/ScreenScrollView';
+import ScreenHeader from './ScreenHeader';
 
 /** A screen that lists `records` by name, archived ones last. Each opens `formRouteName`. */
 const SetupRecordList = ({

@@ -1,0 +1,132 @@
+import dayjs from 'dayjs';
+import { useState } from 'react';
+import { getExportSource } from '../../api/documentsApi';
+import ScreenHeader from '../../components/ScreenHeader';
+import BottomBar from '../../controls/BottomBar';
+import Button from '../../controls/Button';
+import Card from '../../controls/Card';
+import ChipRow from '../../controls/ChipRow';
+import DateTimeField from '../../controls/DateTimeField';
+import FilterChip from '../../controls/FilterChip';
+import IconText from '../../controls/IconText';
+import Screen from '../../controls/Screen';
+import ScreenScrollView from '../../controls/ScreenScrollView';
+import SelectField from '../../controls/SelectField';
+import useAction from '../../hooks/useAction';
+import useSession from '../../hooks/useSession';
+import useToday from '../../hooks/useToday';
+
+const DATE_FORMAT = 'YYYY-MM-DD';
+const EXPORT_OPTIONS = [
+  {
+    value: 'orders',
+    label: 'Work orders',
+    detail: 'One row per order, by its scheduled date',
+  },
+  {
+    value: 'product-applications',
+    label: 'Product applications',
+    detail: 'Product, amount, lot and applicator, by the date applied',
+  },
+  {
+    value: 'readings',
+    label: 'Readings',
+    detail: 'Every measured value, by the date taken',
+  },
+  {
+    value: 'pest-findings',
+    label: 'Pest findings',
+    detail: 'Species and level at each point, by the date found',
+  },
+];
+
+function listPresets(today) {
+  const date = dayjs(today);
+  const lastMonth = date.subtract(1, 'month');
+  const buildPreset = (label, start, end) => ({
+    label,
+    fromDate: start.format(DATE_FORMAT),
+    toDate: end.format(DATE_FORMAT),
+  });
+  return [
+    buildPreset('This month', date.startOf('month'), date),
+    buildPreset(
+      'Last month',
+      lastMonth.startOf('month'),
+      lastMonth.endOf('month'),
+    ),
+    buildPreset('Last 12 months', date.subtract(1, 'year'), date),
+  ];
+}
+
+const ExportScreen = () => {
+  const { sharing } = useSession();
+  const presets = listPresets(useToday());
+  const [exportType, setExportType] = useState(EXPORT_OPTIONS[0].value);
+  const [{ fromDate, toDate }, setRange] = useState(presets[0]);
+  const isReversed = toDate < fromDate;
+  const [handleShare, isSharing] = useAction(() =>
+    sharing.shareDocument(getExportSource(exportType, { fromDate, toDate })),
+  );
+
+  return (
+    <Screen>
+      <ScreenHeader title="Export" />
+      <ScreenScrollView>
+        <Card>
+          <SelectField
+            label="Records"
+            options={EXPORT_OPTIONS}
+            value={exportType}
+            hint={
+              EXPORT_OPTIONS.find(option => option.value === exportType).detail
+            }
+            onChange={setExportType}
+          />
+        </Card>
+        <Card>
+          <ChipRow>
+            {presets.map(preset => (
+              <FilterChip
+                key={preset.label}
+                label={preset.label}
+                isSelected={
+                  preset.fromDate === fromDate && preset.toDate === toDate
+                }
+                onPress={() => setRange(preset)}
+              />
+            ))}
+          </ChipRow>
+          <DateTimeField
+            mode="date"
+            label="From"
+            value={fromDate}
+            onChange={date => setRange({ fromDate: date, toDate })}
+          />
+          <DateTimeField
+            mode="date"
+            label="To"
+            value={toDate}
+            error={isReversed && 'Choose a day on or after the first one.'}
+            onChange={date => setRange({ fromDate, toDate: date })}
+          />
+        </Card>
+        <IconText icon="file-table-outline">
+          The file opens in any spreadsheet. Both days are included, in the
+          branch’s time zone. Exporting needs a connection.
+        </IconText>
+      </ScreenScrollView>
+      <BottomBar>
+        <Button
+          icon="share-variant-outline"
+          label="Share CSV file"
+          disabled={isReversed}
+          isBusy={isSharing}
+          onPress={handleShare}
+        />
+      </BottomBar>
+    </Screen>
+  );
+};
+
+export default ExportScreen;

@@ -1,0 +1,48 @@
+import { listHistory } from '../../api/historyApi';
+import PagedList from '../../components/PagedList';
+import ScreenHeader from '../../components/ScreenHeader';
+import EmptyState from '../../controls/EmptyState';
+import Screen from '../../controls/Screen';
+import useDescribedEntries from '../../hooks/useDescribedEntries';
+import useNow from '../../hooks/useNow';
+import usePagedQuery from '../../hooks/usePagedQuery';
+import useWorkOrder from '../../hooks/useWorkOrder';
+import { joinDetails } from '../../utils/text';
+import HistoryEntryCard from './items/HistoryEntryCard';
+
+const HistoryScreen = ({ route }) => {
+  const { workOrderId } = route.params;
+  const { code, clientName } = useWorkOrder(workOrderId, [
+    'code',
+    'clientName',
+  ]);
+  const query = usePagedQuery('history', listHistory, { workOrderId });
+  const entries = useDescribedEntries(workOrderId, query.data);
+  const nowMs = useNow();
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title="History"
+        subtitle={joinDetails([code, clientName])}
+      />
+      <PagedList
+        query={query}
+        items={entries}
+        errorTitle="The history could not be loaded"
+        emptyState={
+          <EmptyState
+            icon="history"
+            title="No changes yet"
+            hint="Every change to this order appears here."
+          />
+        }
+        renderItem={({ item }) => (
+          <HistoryEntryCard entry={item} nowMs={nowMs} />
+        )}
+      />
+    </Screen>
+  );
+};
+
+export default HistoryScreen;

@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import Button from '../../../controls/Button';
+import { isWorkOrderOpen } from '../../../core/workOrders';
+import useReadOnlyReason from '../../../hooks/useReadOnlyReason';
+import useUser from '../../../hooks/useUser';
+import useWorkOrder from '../../../hooks/useWorkOrder';
+import ProblemSheet from './ProblemSheet';
+
+/** Shown to the assignee of an open work order. */
+const ReportProblemButton = ({ workOrderId }) => {
+  const user = useUser();
+  const workOrder = useWorkOrder(workOrderId, [
+    'assigneeId',
+    'problemReason',
+    'status',
+  ]);
+  const readOnlyReason = useReadOnlyReason(workOrderId);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const canReport =
+    workOrder.assigneeId === user.id &&
+    isWorkOrderOpen(workOrder) &&
+    !readOnlyReason;
+
+  return (
+    <>
+      {canReport && (
+        <Button
+          variant="text"
+          icon="flag-outline"
+          label={
+            workOrder.problemReason ? 'Update the problem' : 'Report a problem'
+          }
+          onPress={() => setIsSheetOpen(true)}
+        />
+      )}
+      {isSheetOpen && (
+        <ProblemSheet
+          workOrderId={workOrderId}
+          initialReason={workOrder.problemReason ?? ''}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+};
+
+export default ReportProblemButton;
