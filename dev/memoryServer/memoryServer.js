@@ -3,6 +3,8 @@ import HttpError from './HttpError';
 import { putWorkOrder } from './mutations';
 import { authRoutes, issueToken } from './routes/authRoutes';
 import { deletionRequestRoutes } from './routes/deletionRequestRoutes';
+import { documentRoutes } from './routes/documentRoutes';
+import { historyRoutes } from './routes/historyRoutes';
 import { overviewRoutes } from './routes/overviewRoutes';
 import { photoRoutes } from './routes/photoRoutes';
 import { profileRoutes } from './routes/profileRoutes';
@@ -17,6 +19,8 @@ import { writeRoutes } from './routes/writeRoutes';
 const HANDLERS = {
   ...authRoutes,
   ...deletionRequestRoutes,
+  ...documentRoutes,
+  ...historyRoutes,
   ...overviewRoutes,
   ...photoRoutes,
   ...profileRoutes,
