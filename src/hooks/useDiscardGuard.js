@@ -8,7 +8,6 @@ export const DISCARD_CONFIRMATION = {
   confirmLabel: 'Discard',
   cancelLabel: 'Keep editing',
   isDestructive: true,
-  ...dialogText,
 };
 
 /**
@@ -23,7 +22,8 @@ const useDiscardGuard = (isDirty, dialogText) => {
 
   usePreventRemove(isDirty, async ({ data }) => {
     const canLeave =
-      isSaved.current || (await requestConfirmation(DISCARD_CONFIRMATION));
+      isSaved.current ||
+      (await requestConfirmation({ ...DISCARD_CONFIRMATION, ...dialogText }));
     if (canLeave) {
       navigation.dispatch(data.action);
     }
