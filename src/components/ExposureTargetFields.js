@@ -35,7 +35,7 @@ const ExposureTargetFields = ({ form, emptyLabel }) => {
     <>
       <SelectField
         label="Exposure target"
-        hint="The level that every point must reach, and for how long."
+        hint="What every point must reach, and for how long."
         options={options}
         value={quantity}
         onChange={handleChangeQuantity}

@@ -1,13 +1,14 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { listWorkOrders } from '../../api/workOrdersApi';
 import { BRANCH_SCOPE } from '../../core/outboxRules';
+import { matchesOrderQuery } from '../../core/workOrderQuery';
 import usePagedQuery from '../../hooks/usePagedQuery';
 import useSession from '../../hooks/useSession';
+import { listCachedSummaries, ORDERS_QUERY_NAME } from './cachedSummaries';
 import { buildOrderQuery } from './orderFilters';
 import { listOrderRows } from './orderRows';
-
-export const ORDERS_QUERY_NAME = 'branchOrders';
 
 /**
  * Returns the ids of the work orders that have had outbox entries since the caller was mounted,
@@ -50,20 +51,32 @@ const useBranchOrders = ({
     [category, searchText, assigneeId, fromDate, toDate],
   );
   const pagedQuery = usePagedQuery(ORDERS_QUERY_NAME, listWorkOrders, query);
+  const queryClient = useQueryClient();
   const outbox = useSelector(state => state.outbox);
   const snapshots = useSelector(state => state.serverData.snapshots);
   const editedIds = useEditedWorkOrderIds(outbox);
 
+  // Without a connection, a new search or filter still finds the orders that were listed earlier.
+  const isCacheSearched = pagedQuery.errorUpdateCount > 0 && !query.attention;
+  const summaries = useMemo(() => {
+    if (pagedQuery.data || !isCacheSearched) {
+      return pagedQuery.data ?? [];
+    }
+    return listCachedSummaries(queryClient).filter(summary =>
+      matchesOrderQuery(summary, query),
+    );
+  }, [pagedQuery.data, isCacheSearched, queryClient, query]);
+
   const rows = useMemo(
     () =>
       listOrderRows({
-        summaries: pagedQuery.data ?? [],
+        summaries,
         query,
         editedIds,
         snapshots,
         outbox,
       }),
-    [pagedQuery.data, query, editedIds, snapshots, outbox],
+    [summaries, query, editedIds, snapshots, outbox],
   );
   return { pagedQuery, rows };
 };

@@ -1,18 +1,9 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import useSession from '../../hooks/useSession';
+import { findById } from '../../utils/arrays';
+import { listCachedSummaries } from './cachedSummaries';
 import { buildOrderRow } from './orderRows';
-import { ORDERS_QUERY_NAME } from './useBranchOrders';
-
-function findNewestSummary(queryClient, workOrderId) {
-  return queryClient
-    .getQueriesData({ queryKey: [ORDERS_QUERY_NAME] })
-    .flatMap(([, data]) => data?.pages ?? [])
-    .flatMap(page => page.items)
-    .filter(summary => summary.id === workOrderId)
-    .sort((a, b) => Date.parse(a.updatedAt) - Date.parse(b.updatedAt))
-    .at(-1);
-}
 
 /** Returns a listed or opened work order with its queued edits, without any request. Null without an id. */
 const useEditedWorkOrder = workOrderId => {
@@ -22,7 +13,7 @@ const useEditedWorkOrder = workOrderId => {
   const [workOrder] = useState(() => {
     const { serverData, outbox } = store.getState();
     return buildOrderRow({
-      summary: findNewestSummary(queryClient, workOrderId),
+      summary: findById(listCachedSummaries(queryClient), workOrderId),
       snapshot: serverData.snapshots[workOrderId],
       entries: outbox[workOrderId],
     });

@@ -59,7 +59,7 @@ const SetupScreen = ({ navigation }) => {
         <RowCard>
           <ListRow
             title="Export"
-            subtitle="Spreadsheets of your branch’s work"
+            subtitle="Records as spreadsheets"
             {...getRowProps('Export', 'table-arrow-right')}
           />
         </RowCard>

@@ -47,7 +47,7 @@ const AssignmentFields = ({
       setValue('licenseId', onlyLicenseId);
       clearErrors('licenseId');
     }
-  }, [isLicenseHeld, onlyLicenseId, setValue, clearErrors]);
+  }, [assigneeId, isLicenseHeld, onlyLicenseId, setValue, clearErrors]);
 
   const describeLicenses = user =>
     listHeldLicenses(licenses, user.id)
@@ -64,6 +64,9 @@ const AssignmentFields = ({
     );
   };
   const validateLicense = id => {
+    if (assigneeId === null) {
+      return true;
+    }
     if (id === null) {
       return hasNoLicense
         ? 'Add a license for this person first.'
@@ -94,7 +97,8 @@ const AssignmentFields = ({
         name="licenseId"
         rules={{ validate: validateLicense }}
         label="License"
-        placeholder={hasNoLicense ? 'This person has no license' : undefined}
+        placeholder={assigneeId ? undefined : 'Choose a technician first'}
+        hint={hasNoLicense && 'This person has no license yet.'}
         disabled={heldLicenses.length === 0}
         options={heldLicenses.map(license => ({
           value: license.id,
