@@ -4,7 +4,7 @@ import useAction from './useAction';
 import useDiscardGuard from './useDiscardGuard';
 
 /**
- * Returns the submit handler of a FormScreen: it validates, calls `saveValues` and goes back.
+ * For a FormScreen. The returned `submitForm` validates, calls `saveValues` and goes back.
  * After a failure the form keeps its values. `getFieldError` can assign an error to one field.
  *
  * @param {{ getFieldError?: (error: Error) => { name: string, message: string } | null }} options
@@ -37,7 +37,7 @@ const useFormSubmission = (
       await form.handleSubmit(submitValues)();
     }
   });
-  return submitForm;
+  return { submitForm, leaveScreen };
 };
 
 export default useFormSubmission;

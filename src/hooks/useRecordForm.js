@@ -35,8 +35,7 @@ const useRecordForm = ({
     }
   };
 
-  const submitForm = useFormSubmission(form, { saveValues, successMessage });
-  return { form, submitForm };
+  return { form, ...useFormSubmission(form, { saveValues, successMessage }) };
 };
 
 export default useRecordForm;

@@ -29,7 +29,7 @@ const REPEAT_OPTIONS = [
 const WorkOrderFormScreen = ({ navigation, route }) => {
   const workOrder = useEditedWorkOrder(route.params?.editedWorkOrderId);
   const { treatmentTypes } = useReferenceData();
-  const { form, submitForm } = useWorkOrderForm(workOrder);
+  const { form, submitForm, leaveScreen } = useWorkOrderForm(workOrder);
   const [isExpanded, setIsExpanded] = useState(
     Boolean(workOrder?.repeatInterval || workOrder?.exposureTarget),
   );
@@ -114,7 +114,7 @@ const WorkOrderFormScreen = ({ navigation, route }) => {
         />
       )}
       {workOrder?.status === 'pending' && (
-        <CancelOrderButton workOrder={workOrder} form={form} />
+        <CancelOrderButton workOrder={workOrder} onCancelled={leaveScreen} />
       )}
     </FormScreen>
   );

@@ -43,7 +43,7 @@ const InviteFormScreen = () => {
   const { control } = form;
   const selectedRole = useWatch({ control, name: 'role' });
 
-  const submitForm = useFormSubmission(form, {
+  const { submitForm } = useFormSubmission(form, {
     saveValues: async ({ displayName, email, role }) => {
       await inviteUser(api, {
         displayName: displayName.trim(),

@@ -18,7 +18,7 @@ const DisplayNameFormScreen = () => {
   const { api, sync, getNowMs } = useSession();
   const user = useUser();
   const form = useForm({ defaultValues: { displayName: user.displayName } });
-  const submitForm = useFormSubmission(form, {
+  const { submitForm } = useFormSubmission(form, {
     successMessage: 'Name saved',
     saveValues: async ({ displayName }) => {
       const editedAt = new Date(getNowMs()).toISOString();

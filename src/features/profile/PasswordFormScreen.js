@@ -26,7 +26,7 @@ const PasswordFormScreen = () => {
   const { api, sync } = useSession();
   const user = useUser();
   const form = useForm({ defaultValues: { password: '' } });
-  const submitForm = useFormSubmission(form, {
+  const { submitForm } = useFormSubmission(form, {
     successMessage: 'Password saved',
     saveValues: async ({ password }) => {
       await setPassword(api, password);

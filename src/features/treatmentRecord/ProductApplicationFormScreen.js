@@ -48,7 +48,7 @@ const ProductApplicationFormScreen = ({ route }) => {
     }))
     .sort((a, b) => a.label.localeCompare(b.label));
 
-  const handleSubmit = useFormSubmission(form, {
+  const { submitForm } = useFormSubmission(form, {
     successMessage: 'Product recorded',
     saveValues: values =>
       edits.saveEdit(
@@ -79,7 +79,7 @@ const ProductApplicationFormScreen = ({ route }) => {
       subtitle={joinDetails([workOrder.code, workOrder.clientName])}
       control={control}
       submitLabel="Save"
-      onSubmit={handleSubmit}
+      onSubmit={submitForm}
     >
       <FormField
         component={SelectField}

@@ -1,25 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
 import Button from '../../../controls/Button';
 import useAction from '../../../hooks/useAction';
 import useConfirmation from '../../../hooks/useConfirmation';
 import useSession from '../../../hooks/useSession';
 import { showSuccessToast } from '../../../utils/toasts';
 
-/** Cancels `workOrder`, discards the unsaved input of `form` and goes back. */
-const CancelOrderButton = ({ workOrder, form }) => {
-  const navigation = useNavigation();
+const CancelOrderButton = ({ workOrder, onCancelled }) => {
   const { edits } = useSession();
   const requestConfirmation = useConfirmation();
-  const [isCancelled, setIsCancelled] = useState(false);
-  const { isDirty } = form.formState;
-
-  // The discard guard is released only by the render that follows the reset.
-  useEffect(() => {
-    if (isCancelled && !isDirty) {
-      navigation.goBack();
-    }
-  }, [isCancelled, isDirty, navigation]);
 
   const [cancelOrder] = useAction(async () => {
     const seriesWarning = workOrder.repeatInterval
@@ -38,8 +25,7 @@ const CancelOrderButton = ({ workOrder, form }) => {
         workOrderId: workOrder.id,
       });
       showSuccessToast('Order cancelled');
-      form.reset();
-      setIsCancelled(true);
+      onCancelled();
     }
   });
 
