@@ -30,6 +30,8 @@ const PestEntrySheet = ({ workOrderId, pointId, initialFinding, onClose }) => {
   const [id] = useState(generateId);
   const [point] = useState(() => findById(workOrder.points, pointId));
   const [lastFinding] = useState(() => findRepeatableFinding(workOrder, point));
+  // Remounts the species field, which clears its search.
+  const [speciesFieldKey, setSpeciesFieldKey] = useState(0);
   const isPointDeleted = !findById(workOrder.points, pointId);
   const { control, formState, handleSubmit, setValue } = useForm({
     defaultValues: { species: '', level: null, note: '', ...initialFinding },
@@ -53,6 +55,7 @@ const PestEntrySheet = ({ workOrderId, pointId, initialFinding, onClose }) => {
     const options = { shouldDirty: true, shouldValidate: true };
     setValue('species', lastFinding.species, options);
     setValue('level', lastFinding.level, options);
+    setSpeciesFieldKey(speciesFieldKey + 1);
   };
 
   return (
@@ -87,7 +90,11 @@ const PestEntrySheet = ({ workOrderId, pointId, initialFinding, onClose }) => {
           onAction={handleRepeat}
         />
       )}
-      <SpeciesField control={control} recentSpecies={recentSpecies} />
+      <SpeciesField
+        key={speciesFieldKey}
+        control={control}
+        recentSpecies={recentSpecies}
+      />
       <PestLevelField control={control} />
       <FormTextField
         control={control}

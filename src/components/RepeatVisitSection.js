@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import Button from '../controls/Button';
 import Icon from '../controls/Icon';
+import IconBadge from '../controls/IconBadge';
 import ListRow from '../controls/ListRow';
 import RowCard from '../controls/RowCard';
 import SectionTitle from '../controls/SectionTitle';
@@ -85,7 +86,7 @@ const RepeatVisitSection = ({ workOrderId }) => {
       <RowCard>
         {isRecurring && (
           <ListRow
-            leading={<Icon name="repeat" />}
+            leading={<IconBadge icon="repeat" tone="neutral" />}
             title={REPEAT_INTERVALS[recurringVisit.repeatInterval].label}
             trailing={
               isCoordinator && <EndSeriesButton workOrderId={workOrderId} />
@@ -94,7 +95,7 @@ const RepeatVisitSection = ({ workOrderId }) => {
         )}
         {previousVisit && (
           <ListRow
-            leading={<Icon name="history" />}
+            leading={<IconBadge icon="calendar-check-outline" tone="neutral" />}
             title="Previous visit"
             subtitle={formatDate(previousVisit.completedAt)}
           />
@@ -102,7 +103,7 @@ const RepeatVisitSection = ({ workOrderId }) => {
         {nextVisits.map(visit => (
           <ListRow
             key={visit.id}
-            leading={<Icon name="calendar-clock-outline" />}
+            leading={<IconBadge icon="calendar-clock-outline" />}
             title="Scheduled visit"
             subtitle={joinDetails([
               formatDateTime(visit.scheduledAt, nowMs),
@@ -115,7 +116,7 @@ const RepeatVisitSection = ({ workOrderId }) => {
         ))}
         {canSchedule && history.isLoadingError && (
           <ListRow
-            leading={<Icon name="cloud-alert-outline" color="warning" />}
+            leading={<IconBadge icon="cloud-alert-outline" tone="warning" />}
             title="Scheduled visits did not load"
             subtitle={getErrorMessage(history.error)}
             trailing={<Icon name="refresh" />}
@@ -124,7 +125,7 @@ const RepeatVisitSection = ({ workOrderId }) => {
         )}
         {canOpenHistory && (
           <ListRow
-            leading={<Icon name="chart-line" />}
+            leading={<IconBadge icon="chart-line" />}
             title="Site history"
             subtitle="Every visit, and each point’s trend"
             onPress={() => navigation.navigate('SiteHistory', { workOrderId })}
@@ -132,7 +133,7 @@ const RepeatVisitSection = ({ workOrderId }) => {
         )}
         {canSchedule && (
           <ListRow
-            leading={<Icon name="calendar-plus" color="primary" />}
+            leading={<IconBadge icon="calendar-plus" />}
             title="Schedule follow-up"
             onPress={() => setIsScheduling(true)}
           />

@@ -44,7 +44,7 @@ const OverlayHost = ({ children }) => {
 
 const styles = StyleSheet.create({
   content: { flex: 1 },
-  overlay: { position: 'absolute', inset: 0, overflow: 'hidden' },
+  overlay: { position: 'absolute', inset: 0 },
 });
 
 export default OverlayHost;

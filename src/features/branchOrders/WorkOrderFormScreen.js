@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import AssignmentFields from '../../components/AssignmentFields';
 import ExposureTargetFields from '../../components/ExposureTargetFields';
 import FormScreen from '../../components/FormScreen';
 import Button from '../../controls/Button';
@@ -13,7 +14,6 @@ import { REPEAT_INTERVALS } from '../../core/repeatIntervals';
 import { buildTextRules } from '../../core/textRules';
 import useReferenceData from '../../hooks/useReferenceData';
 import { findById } from '../../utils/arrays';
-import AssignmentFields from './controls/AssignmentFields';
 import CancelOrderButton from './controls/CancelOrderButton';
 import ClientFields from './controls/ClientFields';
 import useEditedWorkOrder from './useEditedWorkOrder';

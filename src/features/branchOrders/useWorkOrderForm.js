@@ -1,4 +1,5 @@
 import dayjs from 'dayjs';
+import { listHeldLicenses } from '../../core/assignment';
 import {
   formatExposureTargetFields,
   parseExposureTargetFields,
@@ -7,7 +8,6 @@ import { getOnlyId } from '../../core/formValues';
 import useRecordForm from '../../hooks/useRecordForm';
 import useReferenceData from '../../hooks/useReferenceData';
 import useSession from '../../hooks/useSession';
-import { listHeldLicenses } from './assignment';
 
 const DEFAULT_START_HOUR = 9;
 

@@ -1,4 +1,5 @@
 import { useForm } from 'react-hook-form';
+import AssignmentFields from '../../../components/AssignmentFields';
 import Banner from '../../../controls/Banner';
 import Button from '../../../controls/Button';
 import Sheet from '../../../controls/Sheet';
@@ -8,7 +9,6 @@ import useSaveEdit from '../../../hooks/useSaveEdit';
 import { findById } from '../../../utils/arrays';
 import { formatCount } from '../../../utils/text';
 import { showSuccessToast } from '../../../utils/toasts';
-import AssignmentFields from './AssignmentFields';
 
 const ReassignSheet = ({ workOrders, onReassigned, onClose }) => {
   const saveEdits = useSaveEdit();

@@ -28,6 +28,7 @@ const PointCard = ({
   onAddPest,
 }) => {
   const { point, level, isChecked } = summary;
+  const hasPests = level > 0;
   const findingsText = describeFindings(summary);
   const [lastVisit] = listPointVisits(previousVisits, point);
   const lastPests = describePests(lastVisit?.findings ?? []);
@@ -51,7 +52,7 @@ const PointCard = ({
           <AppText
             variant="secondary"
             color={isChecked ? 'textPrimary' : 'textSecondary'}
-            numberOfLines={level > 0 ? undefined : 1}
+            numberOfLines={hasPests ? undefined : 1}
           >
             {findingsText}
           </AppText>
@@ -65,13 +66,16 @@ const PointCard = ({
         <>
           <Divider />
           <View style={styles.actions}>
-            <NoPestsButton
-              variant="text"
-              workOrderId={workOrderId}
-              point={point}
-              disabled={level !== null}
-              style={styles.fill}
-            />
+            <View style={styles.fill}>
+              {!hasPests && (
+                <NoPestsButton
+                  variant="text"
+                  workOrderId={workOrderId}
+                  point={point}
+                  disabled={level === 0}
+                />
+              )}
+            </View>
             <Button
               variant="text"
               icon="bug-outline"

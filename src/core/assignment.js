@@ -1,6 +1,6 @@
-import { isLicenseExpired } from '../../core/licenses';
-import { isWorkOrderOpen } from '../../core/workOrders';
-import { formatDate, getCalendarDate } from '../../utils/dates';
+import { formatDate, getCalendarDate } from '../utils/dates';
+import { isLicenseExpired } from './licenses';
+import { isWorkOrderOpen } from './workOrders';
 
 export function listHeldLicenses(licenses, holderId) {
   return licenses

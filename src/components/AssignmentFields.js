@@ -1,17 +1,17 @@
 import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
-import Button from '../../../controls/Button';
-import FormField from '../../../controls/FormField';
-import SelectField from '../../../controls/SelectField';
-import { getErrorMessage } from '../../../core/errorMessages';
-import { getOnlyId } from '../../../core/formValues';
-import { describeExpiry } from '../../../core/licenses';
-import { listUserOptions } from '../../../core/users';
-import useReferenceData from '../../../hooks/useReferenceData';
-import useToday from '../../../hooks/useToday';
-import { findById } from '../../../utils/arrays';
-import { joinDetails } from '../../../utils/text';
-import { getLicenseError, listHeldLicenses } from '../assignment';
+import Button from '../controls/Button';
+import FormField from '../controls/FormField';
+import SelectField from '../controls/SelectField';
+import { getLicenseError, listHeldLicenses } from '../core/assignment';
+import { getErrorMessage } from '../core/errorMessages';
+import { getOnlyId } from '../core/formValues';
+import { describeExpiry } from '../core/licenses';
+import { listUserOptions } from '../core/users';
+import useReferenceData from '../hooks/useReferenceData';
+import useToday from '../hooks/useToday';
+import { findById } from '../utils/arrays';
+import { joinDetails } from '../utils/text';
 
 /**
  * Edits the `assigneeId` and `licenseId` of `form`, for `workOrders`. An assignment that
