@@ -33,6 +33,7 @@ export function hasPosition(point) {
 }
 
 export function isSamePosition(first, second) {
+  'worklet';
   return Math.hypot(first.x - second.x, first.y - second.y) < EPSILON;
 }
 

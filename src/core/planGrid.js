@@ -1,7 +1,8 @@
 import { clampPosition } from './planViewport';
 
 const MIN_GRID_CELL_PX = 14;
-const MIN_SCALE_BAR_PX = 48;
+// The largest ratio of one round length to the one before it.
+const MAX_LENGTH_RATIO = 2.5;
 
 /** Returns the smallest of ..., 0.5, 1, 2, 5, 10, ... that is at least `minLength`. */
 function getRoundLength(minLength) {
@@ -17,9 +18,10 @@ export function getGridStepM(scale) {
   return getRoundLength(MIN_GRID_CELL_PX / scale);
 }
 
-export function getScaleBarLengthM(scale) {
+/** Returns a round length that is at most `maxWidthPx` wide. */
+export function getScaleBarLengthM(scale, maxWidthPx) {
   'worklet';
-  return getRoundLength(MIN_SCALE_BAR_PX / scale);
+  return getRoundLength(maxWidthPx / MAX_LENGTH_RATIO / scale);
 }
 
 /** The plan's far edge counts as a grid line, because `sideM` need not be a multiple of `stepM`. */

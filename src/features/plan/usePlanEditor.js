@@ -117,10 +117,15 @@ const usePlanEditor = ({ workOrderId, plan, points, isReadOnly }) => {
   }
 
   function stepSelectedItem(direction) {
-    const viewport = view.viewport.get();
-    return actions.moveItem(selectedItem, position =>
-      stepPosition(position, direction, viewport),
-    );
+    return actions.moveItem(selectedItem, savedPosition => {
+      const position = stepPosition(
+        savedPosition,
+        direction,
+        view.viewport.get(),
+      );
+      view.showPosition(position);
+      return position;
+    });
   }
 
   async function addPointAtCenter() {

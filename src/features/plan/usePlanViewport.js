@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 import {
   fitViewport,
@@ -14,6 +14,7 @@ const UNMEASURED_CANVAS = { width: 0, height: 0 };
 // Half an edge label, which is centered on the plan's border at most.
 const MARGIN_X = SPACING.xxl;
 const MARGIN_Y = SPACING.xl;
+const REVEAL_MARGIN = SPACING.md;
 
 /** Fits the plan above the canvas buttons or beside them, whichever shows it larger. */
 function fitClearOfButtons(size, canvas) {
@@ -32,7 +33,7 @@ function fitClearOfButtons(size, canvas) {
 }
 
 /**
- * Holds the viewport in a shared value, and keeps `selectedItem` in sight. A panel that changes
+ * Holds the viewport in a shared value, and reveals a newly selected item. A panel that changes
  * the canvas height does not move the plan, because the user may be aiming the next tap.
  */
 const usePlanViewport = ({ widthM, heightM }, selectedItem) => {
@@ -40,7 +41,13 @@ const usePlanViewport = ({ widthM, heightM }, selectedItem) => {
   const viewport = useSharedValue(
     fitClearOfButtons({ widthM, heightM }, canvas),
   );
-  const { x, y } = selectedItem ?? {};
+
+  // Not a dependency of the effect: a snapshot that moves the item must not pan under a finger.
+  const revealSelectedItem = useEffectEvent(current =>
+    selectedItem
+      ? revealPosition(current, selectedItem, REVEAL_MARGIN)
+      : current,
+  );
 
   useEffect(() => {
     const current = viewport.get();
@@ -51,10 +58,11 @@ const usePlanViewport = ({ widthM, heightM }, selectedItem) => {
     const resized = isSameSize
       ? { ...current, canvas }
       : fitClearOfButtons({ widthM, heightM }, canvas);
-    viewport.set(
-      x === undefined ? resized : revealPosition(resized, { x, y }, SPACING.md),
-    );
-  }, [viewport, canvas, widthM, heightM, x, y]);
+    viewport.set(revealSelectedItem(resized));
+  }, [viewport, canvas, widthM, heightM, selectedItem?.id]);
+
+  const showPosition = position =>
+    viewport.set(revealPosition(viewport.get(), position, REVEAL_MARGIN));
 
   const handleLayout = ({ nativeEvent }) => {
     const { width, height } = nativeEvent.layout;
@@ -80,7 +88,7 @@ const usePlanViewport = ({ widthM, heightM }, selectedItem) => {
   const fitPlan = () =>
     viewport.set(fitClearOfButtons({ widthM, heightM }, canvas));
 
-  return { viewport, handleLayout, zoomPlan, fitPlan };
+  return { viewport, handleLayout, showPosition, zoomPlan, fitPlan };
 };
 
 export default usePlanViewport;

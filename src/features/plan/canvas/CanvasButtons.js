@@ -5,9 +5,10 @@ import { RADII, SIZES, SPACING } from '../../../themes/tokens';
 
 const ZOOM_FACTOR = 1.6;
 export const BUTTON_PITCH = SIZES.touchTarget + SPACING.sm;
-export const BUTTON_COLUMN_HEIGHT = 3 * BUTTON_PITCH;
+export const BUTTON_COLUMN_HEIGHT = 2 * BUTTON_PITCH;
+export const BUTTON_ROW_WIDTH = 4 * BUTTON_PITCH;
 
-/** Round buttons along two sides of the canvas's bottom right corner. */
+/** Round buttons in the canvas's bottom right corner. */
 const CanvasButtons = ({
   isReadOnly,
   canUndo,
@@ -20,29 +21,15 @@ const CanvasButtons = ({
 
   return (
     <>
-      <View style={styles.column}>
-        {!isReadOnly && (
-          <IconButton
-            icon="undo"
-            label="Undo"
-            disabled={!canUndo}
-            style={styles.button}
-            onPress={onUndo}
-          />
-        )}
+      {!isReadOnly && (
         <IconButton
-          icon="fit-to-screen-outline"
-          label="Fit the plan"
-          style={styles.button}
-          onPress={onFit}
+          icon="undo"
+          label="Undo"
+          disabled={!canUndo}
+          style={[styles.button, styles.undo]}
+          onPress={onUndo}
         />
-        <IconButton
-          icon="dots-horizontal"
-          label="Plan options"
-          style={styles.button}
-          onPress={onOpenOptions}
-        />
-      </View>
+      )}
       <View style={styles.row}>
         <IconButton
           icon="minus"
@@ -56,21 +43,32 @@ const CanvasButtons = ({
           style={styles.button}
           onPress={() => onZoom(ZOOM_FACTOR)}
         />
+        <IconButton
+          icon="fit-to-screen-outline"
+          label="Fit the plan"
+          style={styles.button}
+          onPress={onFit}
+        />
+        <IconButton
+          icon="dots-horizontal"
+          label="Plan options"
+          style={styles.button}
+          onPress={onOpenOptions}
+        />
       </View>
     </>
   );
 };
 
 const useStyles = makeStyles(({ colors }) => ({
-  column: {
+  undo: {
     position: 'absolute',
     right: SPACING.sm,
-    bottom: SPACING.sm,
-    gap: SPACING.sm,
+    bottom: SPACING.sm + BUTTON_PITCH,
   },
   row: {
     position: 'absolute',
-    right: SPACING.sm + BUTTON_PITCH,
+    right: SPACING.sm,
     bottom: SPACING.sm,
     flexDirection: 'row',
     gap: SPACING.sm,

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useDerivedValue,
@@ -10,6 +10,7 @@ import {
   hasPosition,
   listEdges,
 } from '../../../core/planGeometry';
+import { OPACITY } from '../../../themes/tokens';
 import EdgeLabel from './EdgeLabel';
 import PlanPoint from './PlanPoint';
 import VertexHandle from './VertexHandle';
@@ -60,21 +61,26 @@ const MarkerLayer = ({
           {...getMidpoint(start, end)}
         />
       ))}
-      {summaries
-        .filter(({ point }) => hasPosition(point))
-        .map(({ point, level, isChecked }) => (
-          <PlanPoint
-            key={point.id}
-            id={point.id}
-            x={point.x}
-            y={point.y}
-            number={point.order}
-            level={level}
-            isChecked={isChecked}
-            isSelected={point.id === selectedId}
-            layer={layer}
-          />
-        ))}
+      <View
+        collapsable={false}
+        style={[StyleSheet.absoluteFill, isEditingOutline && styles.dimmed]}
+      >
+        {summaries
+          .filter(({ point }) => hasPosition(point))
+          .map(({ point, level, isChecked }) => (
+            <PlanPoint
+              key={point.id}
+              id={point.id}
+              x={point.x}
+              y={point.y}
+              number={point.order}
+              level={level}
+              isChecked={isChecked}
+              isSelected={point.id === selectedId}
+              layer={layer}
+            />
+          ))}
+      </View>
       {isEditingOutline &&
         vertices.map(({ id, x, y }, index) => (
           <VertexHandle
@@ -90,5 +96,7 @@ const MarkerLayer = ({
     </Animated.View>
   );
 };
+
+const styles = StyleSheet.create({ dimmed: { opacity: OPACITY.disabled } });
 
 export default MarkerLayer;

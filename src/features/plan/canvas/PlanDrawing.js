@@ -43,7 +43,7 @@ const PlanDrawing = ({ viewport, dragPositions, vertices, outlineColor }) => {
       <AnimatedPath
         animatedProps={exteriorProps}
         fill={colors.background}
-        fillOpacity={0.85}
+        fillOpacity={0.65}
         fillRule="evenodd"
       />
       <AnimatedPath

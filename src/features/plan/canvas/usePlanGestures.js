@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
-import { isSamePosition } from '../../../core/planGeometry';
+import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
+import { getMidpoint, isSamePosition } from '../../../core/planGeometry';
 import { constrainPosition } from '../../../core/planGrid';
 import { findNearestItem, HIT_RADIUS_PX } from '../../../core/planHitTest';
 import {
@@ -23,6 +23,15 @@ function omitKey(object, key) {
   return result;
 }
 
+/** Keeps the override if another drag has moved the item since it was dropped at `position`. */
+function removeOverride(dragPositions, { id, position }) {
+  'worklet';
+  const override = dragPositions.get()[id];
+  if (override && isSamePosition(override, position)) {
+    dragPositions.set(omitKey(dragPositions.get(), id));
+  }
+}
+
 /**
  * One finger drags the item under it, or else pans; two fingers pan and zoom. All of it runs on
  * the UI thread, and only a tap or a drop reaches React.
@@ -41,35 +50,32 @@ const usePlanGestures = ({
   // `{ item, offset }` from touch down on an item. `offset` leads from the finger to its center.
   const drag = useSharedValue(null);
   const dragPositions = useSharedValue({});
-  const [settledPositions, setSettledPositions] = useState(null);
+  // From the touches, because a pinch's focalX and focalY have a different origin on the web.
+  const pinchFocus = useSharedValue({ x: 0, y: 0 });
+  // Drops whose save has ended, as `{ id, position }`.
+  const [settledDrops, setSettledDrops] = useState([]);
 
   // Runs after the effects of the items, which pass their saved positions to the UI thread.
   useEffect(() => {
-    if (!settledPositions) {
-      return;
-    }
-    dragPositions.modify(positions => {
-      'worklet';
-      return Object.fromEntries(
-        Object.entries(positions).filter(
-          ([id, position]) =>
-            id === drag.get()?.item.id ||
-            !settledPositions[id] ||
-            !isSamePosition(position, settledPositions[id]),
-        ),
+    if (settledDrops.length > 0) {
+      settledDrops.forEach(drop =>
+        scheduleOnUI(removeOverride, dragPositions, drop),
       );
-    });
-  }, [drag, dragPositions, settledPositions]);
+      setSettledDrops(drops => drops.slice(settledDrops.length));
+    }
+  }, [dragPositions, settledDrops]);
 
   const handleDrop = async (item, position) => {
     await onDrop(item, position);
-    setSettledPositions(positions => ({ ...positions, [item.id]: position }));
+    setSettledDrops(drops => [...drops, { id: item.id, position }]);
   };
 
   const cancelDrag = () => {
     'worklet';
-    dragPositions.set(omitKey(dragPositions.get(), drag.get().item.id));
-    drag.set(null);
+    if (drag.get()) {
+      dragPositions.set(omitKey(dragPositions.get(), drag.get().item.id));
+      drag.set(null);
+    }
   };
 
   const tap = Gesture.Tap()
@@ -106,7 +112,7 @@ const usePlanGestures = ({
       }
     })
     .onChange(({ x, y, changeX, changeY, numberOfPointers }) => {
-      if (drag.get() && numberOfPointers > 1) {
+      if (numberOfPointers > 1) {
         cancelDrag();
       }
       if (!drag.get()) {
@@ -138,11 +144,17 @@ const usePlanGestures = ({
 
   const pinch = Gesture.Pinch()
     .withTestId('plan-pinch')
-    .onChange(({ scaleChange, focalX, focalY, numberOfPointers }) => {
-      // The gesture stays active after one finger lifts, with its focus on the other.
+    .onStart(cancelDrag)
+    .onTouchesMove(({ allTouches }) => {
+      if (allTouches.length > 1) {
+        pinchFocus.set(getMidpoint(allTouches[0], allTouches[1]));
+      }
+    })
+    .onChange(({ scaleChange, numberOfPointers }) => {
+      // The gesture stays active after one finger lifts.
       if (numberOfPointers > 1) {
         viewport.set(
-          zoomViewport(viewport.get(), scaleChange, { x: focalX, y: focalY }),
+          zoomViewport(viewport.get(), scaleChange, pinchFocus.get()),
         );
       }
     });

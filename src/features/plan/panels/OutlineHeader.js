@@ -38,7 +38,7 @@ const CopyAreaButton = ({ workOrderId, areaM2 }) => {
   if (siteData.areaM2 === areaM2 && !hasDraft) {
     return (
       <View>
-        <StatusChip tone="success" icon="check" label="In Site" />
+        <StatusChip tone="success" icon="check" label="Matches Site" />
       </View>
     );
   }

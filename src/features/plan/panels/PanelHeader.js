@@ -37,7 +37,7 @@ const PanelHeader = ({
             {subtitle}
           </AppText>
         </View>
-        {onPress && <Icon name="chevron-right" />}
+        {onPress && <Icon name="chevron-right" style={styles.chevron} />}
       </Container>
       {children}
     </View>
@@ -54,6 +54,7 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
   },
   text: { flex: 1 },
+  chevron: { marginLeft: -SPACING.md },
 });
 
 export default PanelHeader;

@@ -27,7 +27,7 @@ const PointPanel = ({
             number={point.order}
             level={level}
             isChecked={isChecked}
-            size={SIZES.touchTarget}
+            size={SIZES.badge}
           />
         }
         title={formatShortPointName(point)}
