@@ -80,3 +80,13 @@ async def test_acceptance_7_outline_of_2_vertices_blocks_completion(
     response = await order_client.post_command("complete")
 
     assert "outline" in response.json()["details"]["missing"]
+
+
+async def test_point_can_be_placed_before_the_plan_arrives(order_client):
+    await order_client.create_record("points", x=0.25, y=0.5)
+
+    await order_client.patch_plan(widthM=40)
+
+    snapshot = await order_client.get_snapshot()
+    [point] = snapshot["points"]
+    assert (point["x"], point["planId"]) == (0.25, snapshot["plan"]["id"])

@@ -1,0 +1,282 @@
+import { screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { MAX_POINT_COUNT } from '../../../src/core/limits';
+import { buildPestEntry, buildPoint } from '../../support/factories';
+import { buildPositionMatcher } from '../../support/planArbitraries';
+import {
+  dragFinger,
+  getItemLocation,
+  getLocation,
+  renderPlan,
+  startDrag,
+  startPan,
+  startPinch,
+  tapCanvas,
+} from '../../support/planGestures';
+import { pressButton, pressElement } from '../../support/renderApp';
+
+const POINT = buildPoint({ label: 'Intake pit', x: 0.5, y: 0.4 });
+const POINT_LOCATION = getLocation(10, 6);
+const TARGET_LOCATION = getLocation(5, 3);
+const TARGET_POSITION = { x: 0.25, y: 0.2 };
+
+async function renderReadOnlyPlan() {
+  const { server, workOrder, syncWorkOrder } = await renderPlan({
+    points: [POINT],
+  });
+  server.updateWorkOrder(workOrder.id, { status: 'cancelled' });
+  await syncWorkOrder();
+}
+
+describe('adding', () => {
+  test('a tap places the next numbered point', async () => {
+    const { syncWorkOrder } = await renderPlan({ points: [POINT] });
+    await pressElement('radio', 'Add point');
+
+    await tapCanvas(TARGET_LOCATION);
+
+    expect(screen.getByText('Saved')).toBeOnTheScreen();
+    expect((await syncWorkOrder()).points[1]).toMatchObject({
+      order: 2,
+      ...TARGET_POSITION,
+    });
+  });
+
+  test('a point lands under the finger after a zoom and a pan', async () => {
+    const { syncWorkOrder } = await renderPlan();
+    await pressElement('radio', 'Add point');
+    await pressButton('Zoom in');
+    await dragFinger({ x: 100, y: 100 }, { x: 170, y: 140 });
+
+    await tapCanvas({ x: 200, y: 150 });
+
+    const [point] = (await syncWorkOrder()).points;
+    expect(getItemLocation(point.id)).toEqual(
+      buildPositionMatcher({ x: 200, y: 150 }),
+    );
+  });
+
+  test('a tap far outside the plan says how to make room', async () => {
+    await renderPlan();
+    await pressElement('radio', 'Add point');
+
+    await tapCanvas(getLocation(5, 20));
+
+    expect(screen.getByText(/^That is outside the plan/)).toBeOnTheScreen();
+  });
+
+  test('the point past the limit gets a message', async () => {
+    const points = Array.from({ length: MAX_POINT_COUNT }, (_, index) =>
+      buildPoint({ order: index + 1, x: null, y: null }),
+    );
+    await renderPlan({ points });
+    await pressElement('radio', 'Add point');
+
+    await tapCanvas(TARGET_LOCATION);
+
+    expect(screen.getByText(/^An order can have 200 points/)).toBeOnTheScreen();
+  });
+
+  test('a point without coordinates can be placed', async () => {
+    const point = buildPoint({ x: null, y: null });
+    const { syncWorkOrder } = await renderPlan({ points: [point] });
+
+    await pressButton('Place');
+    await tapCanvas(TARGET_LOCATION);
+
+    expect((await syncWorkOrder()).points).toMatchObject([
+      { id: point.id, ...TARGET_POSITION },
+    ]);
+  });
+
+  test('a point can be added from the list', async () => {
+    await renderPlan();
+    await pressButton('Plan options');
+    await pressButton(/^Points and corners/);
+
+    await pressButton('Add a point');
+
+    expect(screen.getByRole('button', { name: /Point 1/ })).toBeOnTheScreen();
+  });
+
+  test('Undo removes an added point', async () => {
+    const { syncWorkOrder } = await renderPlan();
+    await pressElement('radio', 'Add point');
+    await tapCanvas(TARGET_LOCATION);
+
+    await pressButton('Undo');
+
+    expect((await syncWorkOrder()).points).toEqual([]);
+  });
+
+  test('Undo asks before it removes a point that has findings', async () => {
+    const { server, workOrder, syncWorkOrder } = await renderPlan();
+    await pressElement('radio', 'Add point');
+    await tapCanvas(TARGET_LOCATION);
+    const [point] = (await syncWorkOrder()).points;
+    server.updateWorkOrder(workOrder.id, {
+      pestEntries: [buildPestEntry({ pointId: point.id })],
+    });
+    await syncWorkOrder();
+
+    await pressButton('Undo');
+
+    expect(screen.getByText('Delete point 1?')).toBeOnTheScreen();
+  });
+});
+
+describe('selecting', () => {
+  test('a tap beside a marker shows its findings', async () => {
+    await renderPlan({
+      points: [POINT],
+      pestEntries: [buildPestEntry({ pointId: POINT.id, level: 4 })],
+    });
+
+    await tapCanvas(getLocation(11.3, 6));
+
+    expect(screen.getByText('Rice weevil, severe')).toBeOnTheScreen();
+  });
+
+  test('the action bar returns when the selection is cleared', async () => {
+    await renderPlan({ points: [POINT] });
+    await tapCanvas(POINT_LOCATION);
+    expect(screen.queryByRole('button', { name: 'Complete' })).toBeNull();
+
+    await tapCanvas(TARGET_LOCATION);
+
+    expect(screen.getByRole('button', { name: 'Complete' })).toBeOnTheScreen();
+  });
+
+  test('a read-only order shows a point without its actions', async () => {
+    await renderReadOnlyPlan();
+
+    await tapCanvas(POINT_LOCATION);
+
+    expect(screen.getByText('Intake pit')).toBeOnTheScreen();
+    expect(screen.queryByText('Add pest')).toBeNull();
+  });
+});
+
+describe('moving', () => {
+  test('a drag moves a point', async () => {
+    const { syncWorkOrder } = await renderPlan({ points: [POINT] });
+
+    await dragFinger(POINT_LOCATION, TARGET_LOCATION);
+
+    expect((await syncWorkOrder()).points).toMatchObject([TARGET_POSITION]);
+  });
+
+  test('an arrow button moves a point by one grid cell', async () => {
+    const { syncWorkOrder } = await renderPlan({ points: [POINT] });
+    await tapCanvas(POINT_LOCATION);
+    await pressButton('Edit point');
+    await pressButton('Move');
+
+    await pressButton('Move right');
+
+    expect((await syncWorkOrder()).points).toMatchObject([{ x: 0.55, y: 0.4 }]);
+  });
+
+  test('Undo puts a dragged point back', async () => {
+    const { syncWorkOrder } = await renderPlan({ points: [POINT] });
+    await dragFinger(POINT_LOCATION, TARGET_LOCATION);
+
+    await pressButton('Undo');
+    await syncWorkOrder();
+
+    expect(getItemLocation(POINT.id)).toEqual(POINT_LOCATION);
+  });
+
+  test('a snapshot does not move the point that is being dragged', async () => {
+    const { server, workOrder, syncWorkOrder } = await renderPlan({
+      points: [POINT],
+    });
+    await tapCanvas(POINT_LOCATION);
+    await pressButton('Zoom in');
+    await startDrag(POINT_LOCATION, TARGET_LOCATION);
+
+    server.updateWorkOrder(workOrder.id, {
+      points: [{ ...POINT, x: 1, y: 1 }],
+    });
+    await syncWorkOrder();
+
+    expect(getItemLocation(POINT.id)).toEqual(
+      buildPositionMatcher(TARGET_LOCATION),
+    );
+  });
+
+  test('a dropped point stays where it is during a slow write', async () => {
+    const { services } = await renderPlan({ points: [POINT] });
+    jest
+      .spyOn(services.storage, 'setMany')
+      .mockReturnValue(new Promise(() => {}));
+
+    await dragFinger(POINT_LOCATION, TARGET_LOCATION);
+
+    expect(screen.queryByText('Saved')).toBeNull();
+    expect(getItemLocation(POINT.id)).toEqual(TARGET_LOCATION);
+  });
+
+  test('a refused write puts the point back', async () => {
+    const { setConditions } = await renderPlan({ points: [POINT] });
+    await setConditions({ isStorageFull: true });
+
+    await dragFinger(POINT_LOCATION, TARGET_LOCATION);
+
+    expect(screen.getByText(/^Not saved\./)).toBeOnTheScreen();
+    expect(getItemLocation(POINT.id)).toEqual(POINT_LOCATION);
+  });
+
+  test('a drag that the system cancels puts the point back', async () => {
+    await renderPlan({ points: [POINT] });
+    const { endGesture } = await startDrag(POINT_LOCATION, TARGET_LOCATION);
+
+    await endGesture(State.CANCELLED);
+
+    expect(getItemLocation(POINT.id)).toEqual(POINT_LOCATION);
+  });
+
+  test('two fingers pan without moving the point under the first', async () => {
+    const { syncWorkOrder } = await renderPlan({ points: [POINT] });
+    const { updateGesture, endGesture } = await startPan(POINT_LOCATION);
+
+    await updateGesture({
+      numberOfPointers: 2,
+      translationX: 40,
+      translationY: 0,
+    });
+    await endGesture();
+
+    expect(getItemLocation(POINT.id)).toEqual(getLocation(12, 6));
+    expect((await syncWorkOrder()).points).toEqual([POINT]);
+  });
+
+  test('a pinch zooms about its focus', async () => {
+    await renderPlan({ points: [POINT] });
+    const { updateGesture } = await startPinch(TARGET_LOCATION);
+
+    await updateGesture({ scale: 2 });
+
+    expect(getItemLocation(POINT.id)).toEqual(getLocation(15, 9));
+  });
+
+  test('the finger that remains after a pinch does not drag a point', async () => {
+    const { syncWorkOrder } = await renderPlan({ points: [POINT] });
+    const pan = await startPan(POINT_LOCATION);
+    await startPinch(POINT_LOCATION);
+
+    await pan.updateGesture(TARGET_LOCATION);
+    await pan.endGesture();
+
+    expect((await syncWorkOrder()).points).toEqual([POINT]);
+  });
+
+  test('a drag on a read-only order pans', async () => {
+    await renderReadOnlyPlan();
+
+    await dragFinger(POINT_LOCATION, TARGET_LOCATION);
+
+    expect(screen.queryByText('Saved')).toBeNull();
+    expect(getItemLocation(POINT.id)).toEqual(TARGET_LOCATION);
+  });
+});
