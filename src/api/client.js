@@ -16,7 +16,7 @@ export function createApiClient({ apiBaseUrl, http }, token) {
   const activeRequests = new Set();
   let isClosed = false;
 
-  async function runRequest(send) {
+  async function runRequest(send, initialTimeoutMs = REQUEST_TIMEOUT_MS) {
     if (isClosed) {
       throw new ApiError({
         code: 'invalid_token',
@@ -31,7 +31,7 @@ export function createApiClient({ apiBaseUrl, http }, token) {
     }
 
     activeRequests.add(abortController);
-    restartTimeout(REQUEST_TIMEOUT_MS);
+    restartTimeout(initialTimeoutMs);
     try {
       return await send(abortController.signal, restartTimeout);
     } catch (error) {
@@ -46,9 +46,10 @@ export function createApiClient({ apiBaseUrl, http }, token) {
   }
 
   /** `path` and `options` are those of openapi-fetch. Resolves with the response body. */
-  async function sendRequest(method, path, options) {
-    const { data, error, response } = await runRequest(signal =>
-      client.request(method, path, { ...options, signal }),
+  async function sendRequest(method, path, { timeoutMs, ...options } = {}) {
+    const { data, error, response } = await runRequest(
+      signal => client.request(method, path, { ...options, signal }),
+      timeoutMs,
     );
     if (!response.ok) {
       throw createResponseError(response.status, error);

@@ -42,10 +42,14 @@ export function uploadPhoto(api, mutation, fileUri) {
 
 /**
  * @param {import('./schema').PullRequest} body
+ * @param {number} timeoutMs
  * @returns {Promise<import('./schema').PullResponse>}
  */
-export async function pullChanges(api, body) {
-  const response = await api.sendRequest('POST', '/sync/pull', { body });
+export async function pullChanges(api, body, timeoutMs) {
+  const response = await api.sendRequest('POST', '/sync/pull', {
+    body,
+    timeoutMs,
+  });
   if (!Array.isArray(response?.snapshots)) {
     throw createInvalidResponseError(200);
   }

@@ -14,6 +14,11 @@ const localDataSlice = createSlice({
     putDrafts(state, { payload }) {
       Object.assign(state.drafts, payload);
     },
+    removeDrafts(state, { payload: workOrderIds }) {
+      for (const workOrderId of workOrderIds) {
+        delete state.drafts[workOrderId];
+      }
+    },
     putPreferences(state, { payload }) {
       Object.assign(state.preferences, payload);
     },
@@ -23,6 +28,6 @@ const localDataSlice = createSlice({
   },
 });
 
-export const { putDrafts, putPreferences, putPhotoUris } =
+export const { putDrafts, removeDrafts, putPreferences, putPhotoUris } =
   localDataSlice.actions;
 export default localDataSlice;

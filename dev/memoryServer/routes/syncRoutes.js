@@ -1,6 +1,8 @@
 import { isWorkOrderOpen } from '../../../src/core/workOrders';
 import { executeMutation } from '../mutations';
 
+const PULL_PAGE_SIZE = 50;
+
 function buildReferenceData(data, user) {
   const { branch, treatmentTypes, treatmentProfiles, devices, products } = data;
   const isVisible = userId => user.role === 'coordinator' || userId === user.id;
@@ -18,7 +20,11 @@ function buildReferenceData(data, user) {
 }
 
 function pullChanges({ data, user, body }) {
-  const { knownVersions = {}, requestedWorkOrderIds = [] } = body;
+  const {
+    knownVersions = {},
+    requestedWorkOrderIds = [],
+    pageSize = PULL_PAGE_SIZE,
+  } = body;
   const workOrders = data.workOrders.filter(workOrder => {
     const isOwn = workOrder.assigneeId === user.id;
     const isRequested = requestedWorkOrderIds.includes(workOrder.id);
@@ -33,12 +39,13 @@ function pullChanges({ data, user, body }) {
   ]);
   const referenceData = buildReferenceData(data, user);
   const referenceDataHash = JSON.stringify(referenceData);
+  const changedOrders = workOrders.filter(
+    ({ id, version }) => knownVersions[id] !== version,
+  );
 
   return {
-    snapshots: workOrders.filter(
-      ({ id, version }) => knownVersions[id] !== version,
-    ),
-    hasMore: false,
+    snapshots: changedOrders.slice(0, pageSize),
+    hasMore: changedOrders.length > pageSize,
     removedWorkOrderIds: [...expectedIds].filter(
       id => !workOrders.some(workOrder => workOrder.id === id),
     ),

@@ -10,7 +10,6 @@ from app.sync.schemas import PullRequest, PullResponse
 from app.work_orders.snapshots import begin_consistent_read, load_snapshots
 from app.work_orders.visibility import build_visible_condition
 
-PULL_PAGE_SIZE = 50
 LAST_SYNC_RESOLUTION = timedelta(minutes=1)
 
 
@@ -39,8 +38,8 @@ async def pull_changes(context: RequestContext, *, body: PullRequest) -> PullRes
     reference_data = await load_reference_data(context)
     reference_data_hash = calculate_reference_data_hash(reference_data)
     return PullResponse(
-        snapshots=await load_snapshots(context, work_order_ids=changed_ids[:PULL_PAGE_SIZE]),
-        has_more=len(changed_ids) > PULL_PAGE_SIZE,
+        snapshots=await load_snapshots(context, work_order_ids=changed_ids[: body.page_size]),
+        has_more=len(changed_ids) > body.page_size,
         removed_work_order_ids=sorted(removed_ids),
         reference_data=None if reference_data_hash == body.reference_data_hash else reference_data,
         reference_data_hash=reference_data_hash,

@@ -16,6 +16,8 @@ from app.treatment_types.schemas import TreatmentType
 from app.users.schemas import User
 from app.work_orders.schemas import WorkOrderSnapshot
 
+PULL_PAGE_SIZE = 50
+
 
 class PushRequest(RequestModel):
     # Validated entry by entry in push_mutations, so that a bad entry does not fail the rest.
@@ -32,6 +34,12 @@ class PullRequest(RequestModel):
     )
     requested_work_order_ids: list[UUID] = Field(default_factory=list, max_length=MAX_PULL_ID_COUNT)
     reference_data_hash: OptionalName | None = None
+    page_size: int = Field(
+        default=PULL_PAGE_SIZE,
+        ge=1,
+        le=PULL_PAGE_SIZE,
+        description="The most snapshots to return. A phone on a slow link asks for fewer.",
+    )
 
 
 class ReferenceData(ApiModel):

@@ -42,13 +42,12 @@ async def test_statement_count_does_not_depend_on_the_work_order_count(
     assert await count_pull_statements(1) == await count_pull_statements(10)
 
 
-async def test_pages_hold_each_work_order_once(technician_client, create_work_order, monkeypatch):
-    monkeypatch.setattr("app.sync.pull.PULL_PAGE_SIZE", 2)
+async def test_pages_hold_each_work_order_once(technician_client, create_work_order):
     expected_ids = [(await create_work_order())["id"] for _ in range(4)]
 
-    first = await technician_client.pull_changes()
+    first = await technician_client.pull_changes(pageSize=2)
     known_versions = {snapshot["id"]: snapshot["version"] for snapshot in first["snapshots"]}
-    second = await technician_client.pull_changes(knownVersions=known_versions)
+    second = await technician_client.pull_changes(knownVersions=known_versions, pageSize=2)
 
     assert (first["hasMore"], second["hasMore"]) == (True, False)
     assert sorted(list_snapshot_ids(first) + list_snapshot_ids(second)) == sorted(expected_ids)

@@ -1,11 +1,21 @@
+import { REQUEST_TIMEOUT_MS } from '../../api/client';
 import { pullChanges } from '../../api/syncApi';
 import { BRANCH_SCOPE, isUnsent } from '../../core/outboxRules';
+import { removeDrafts } from '../../store/localDataSlice';
 import { selectScopeEntries } from '../../store/outboxSelectors';
 import { putServerData, removeSnapshots } from '../../store/serverDataSlice';
+
+// A timeout selects the next limits. One snapshot cannot be split, so it gets more time instead.
+const PAGE_LIMITS = [
+  { pageSize: 50, timeoutMs: REQUEST_TIMEOUT_MS },
+  { pageSize: 5, timeoutMs: REQUEST_TIMEOUT_MS },
+  { pageSize: 1, timeoutMs: 60000 },
+];
 
 export function createPuller({ api, store, userStorage, outbox }) {
   // One element per open screen, so an id can repeat.
   const watchedIds = [];
+  let pageLimitIndex = 0;
 
   function buildRequest() {
     const state = store.getState();
@@ -20,6 +30,18 @@ export function createPuller({ api, store, userStorage, outbox }) {
       requestedWorkOrderIds: [...new Set([...watchedIds, ...editedIds])],
       referenceDataHash: state.serverData.referenceDataHash,
     };
+  }
+
+  async function fetchPage(request) {
+    const { pageSize, timeoutMs } = PAGE_LIMITS[pageLimitIndex];
+    try {
+      return await pullChanges(api, { ...request, pageSize }, timeoutMs);
+    } catch (error) {
+      if (error.code === 'timeout') {
+        pageLimitIndex = Math.min(pageLimitIndex + 1, PAGE_LIMITS.length - 1);
+      }
+      throw error;
+    }
   }
 
   async function writeCache(cache) {
@@ -66,20 +88,31 @@ export function createPuller({ api, store, userStorage, outbox }) {
     });
   }
 
+  async function removeOrphanedDrafts() {
+    const state = store.getState();
+    const orphanedIds = Object.keys(state.localData.drafts).filter(
+      id => !state.serverData.snapshots[id] && !state.outbox[id],
+    );
+    await userStorage.removeRecords('draft', orphanedIds);
+    store.dispatch(removeDrafts(orphanedIds));
+  }
+
   async function pullSnapshots() {
     let request;
     let page;
     do {
       request = buildRequest();
-      page = await pullChanges(api, request);
+      page = await fetchPage(request);
       await storePage(page);
     } while (page.hasMore);
+    pageLimitIndex = Math.max(pageLimitIndex - 1, 0);
 
     await outbox.runInSeries(() =>
       removeWorkOrders(page.removedWorkOrderIds, request.requestedWorkOrderIds),
     );
     // Only now do the stored snapshots include the acknowledged mutations.
     await outbox.removeAcknowledgedEntries();
+    await removeOrphanedDrafts();
     await writeCache({ lastPulledAt: page.serverTime });
   }
 

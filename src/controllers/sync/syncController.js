@@ -8,6 +8,10 @@ import { createUploader } from './uploader';
 export const EDIT_DEBOUNCE_MS = 700;
 export const POLL_INTERVAL_MS = 60000;
 
+function isTokenError(error) {
+  return error.code === 'invalid_token';
+}
+
 /**
  * The one sync loop of a user: push, pull, upload one photo, and repeat while work remains.
  * Before `startSync` it runs only when `requestSync` is called.
@@ -55,17 +59,22 @@ export function createSyncController({
     }
   }
 
+  /** A step that keeps failing does not stop the later ones, unless the server is unreachable. */
   async function runCycle() {
-    // A push that keeps failing must not stop pulls and uploads.
     const [push] = await Promise.allSettled([pusher.pushEntries()]);
-    await puller.pullSnapshots();
-    setStatus({ isOnline: true });
-    photos.downloadOfflineFiles();
+    const [pull] = await Promise.allSettled([puller.pullSnapshots()]);
+    if (pull.status === 'fulfilled') {
+      setStatus({ isOnline: true });
+      photos.downloadOfflineFiles();
+    } else if (isConnectionError(pull.reason) || isTokenError(pull.reason)) {
+      throw pull.reason;
+    }
     if (await uploader.uploadNextPhoto()) {
       isCycleRequested = true;
     }
-    if (push.status === 'rejected') {
-      throw push.reason;
+    const failure = [push, pull].find(step => step.status === 'rejected');
+    if (failure) {
+      throw failure.reason;
     }
   }
 
@@ -82,7 +91,7 @@ export function createSyncController({
         setStatus({
           errorCode: error.code ?? 'unknown',
           isOnline: !isConnectionError(error),
-          isSignInRequired: error.code === 'invalid_token',
+          isSignInRequired: isTokenError(error),
         });
       }
     }
