@@ -1,6 +1,8 @@
 import * as FileSystem from '@dr.pogodin/react-native-fs';
 
 const DOWNLOAD_TIMEOUT_MS = 30000;
+const JPEG_SIGNATURE_BASE64 = '/9j/';
+const JPEG_SIGNATURE_BYTES = 3;
 
 function getAbsolutePath(path) {
   return `${FileSystem.DocumentDirectoryPath}/${path}`;
@@ -22,6 +24,16 @@ async function moveFile(absoluteSourcePath, path) {
   await FileSystem.moveFile(absoluteSourcePath, getAbsolutePath(path));
 }
 
+async function isJpegFile(absolutePath) {
+  const signature = await FileSystem.read(
+    absolutePath,
+    JPEG_SIGNATURE_BYTES,
+    0,
+    'base64',
+  );
+  return signature === JPEG_SIGNATURE_BASE64;
+}
+
 /** Every `path` is relative to the documents directory, which moves when iOS updates the app. */
 export const files = {
   getUri: path => encodeURI(`file://${getAbsolutePath(path)}`),
@@ -40,7 +52,7 @@ export const files = {
   importFile: (sourceUri, path) =>
     moveFile(decodeURIComponent(sourceUri.replace('file://', '')), path),
 
-  /** The file appears at `path` only when it is complete. */
+  /** Downloads a JPEG. The file appears at `path` only when it is complete. */
   async downloadFile({ url, headers }, path) {
     const temporaryName = path.replaceAll('/', '_');
     const temporaryPath = `${FileSystem.CachesDirectoryPath}/${temporaryName}`;
@@ -53,6 +65,10 @@ export const files = {
     }).promise;
     if (statusCode !== 200) {
       throw new Error(`The download of ${url} got status=${statusCode}`);
+    }
+    // A captive portal answers with status=200 too.
+    if (!(await isJpegFile(temporaryPath))) {
+      throw new Error(`The download of ${url} is not a JPEG`);
     }
     await moveFile(temporaryPath, path);
   },
