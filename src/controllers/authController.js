@@ -18,8 +18,12 @@ export function createAuthController(services, onChange) {
   const anonymousApi = createApiClient(services);
   let current = null;
 
-  async function openSession(user, token) {
+  async function openSession(user, token, { isNewSignIn = false } = {}) {
     const session = await openUserSession({ services, user, token });
+    if (isNewSignIn) {
+      // A database restore signs everyone out, and can lack what the server had acknowledged.
+      await Promise.allSettled([session.outbox.requeueAcknowledgedEntries()]);
+    }
     current = { session, user, token };
     session.startSession();
     onChange({ status: 'signedIn', session });
@@ -29,6 +33,24 @@ export function createAuthController(services, onChange) {
     const session = current?.session;
     current = null;
     await session?.closeSession();
+  }
+
+  /** The current user is removed last, so that the next sign-in finishes an interrupted call. */
+  async function clearServerData(session, user) {
+    await createUserStorage(storage, user.id).clearServerData();
+    await session.photos.deleteDownloadedFiles();
+    await session.sharing.deleteSharedFiles();
+    await removeCurrentUser(storage);
+  }
+
+  /** A user whose token the keystore lost has never signed out. */
+  async function clearPreviousUser(nextUser) {
+    const user = await readCurrentUser(storage);
+    if (user && user.id !== nextUser.id) {
+      const session = await openUserSession({ services, user, token: null });
+      await session.closeSession();
+      await clearServerData(session, user);
+    }
   }
 
   async function restoreSession() {
@@ -55,11 +77,12 @@ export function createAuthController(services, onChange) {
     if (current && current.user.id !== user.id) {
       await signOut();
     }
+    await clearPreviousUser(user);
     await keychain.setCredentials({ userId: user.id, token });
     await writeCurrentUser(storage, user);
     await closeSession();
     try {
-      await openSession(user, token);
+      await openSession(user, token, { isNewSignIn: true });
     } catch (error) {
       onChange({ status: 'loadFailed', error });
     }
@@ -73,10 +96,7 @@ export function createAuthController(services, onChange) {
     // Not awaited: sign-out works offline, and the phone no longer holds the token.
     Promise.allSettled([revokeToken(createApiClient(services, token))]);
     try {
-      await removeCurrentUser(storage);
-      await createUserStorage(storage, user.id).clearServerData();
-      await session.photos.deleteDownloadedFiles();
-      await session.sharing.deleteSharedFiles();
+      await clearServerData(session, user);
     } finally {
       onChange({ status: 'signedOut' });
     }

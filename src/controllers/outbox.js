@@ -1,7 +1,9 @@
 import {
+  BRANCH_SCOPE,
   getScope,
-  isSupersededBy,
+  isUnsent,
   listPushableEntries,
+  omitSupersededFields,
 } from '../core/outboxRules';
 import { selectAllEntries, selectScopeEntries } from '../store/outboxSelectors';
 import { putEntries, removeEntries } from '../store/outboxSlice';
@@ -22,19 +24,30 @@ export function createOutbox({ store, userStorage, onChange }) {
     return selectScopeEntries(store.getState(), getScope(mutation));
   }
 
-  /** The user can remove or replace an entry while a request or a dialog holds a copy of it. */
+  /** An entry can be removed, replaced or acknowledged while a request or a dialog holds a copy. */
   function isQueued({ mutation }) {
     return getScopeEntries(mutation).some(
-      entry => entry.mutation.mutationId === mutation.mutationId,
+      entry =>
+        entry.mutation.mutationId === mutation.mutationId && isUnsent(entry),
     );
   }
 
-  async function writeEntries(entries) {
+  /** Storage cannot write and remove in one transaction, so `supersededEntries` become null first. */
+  async function writeEntries(entries, supersededEntries = []) {
+    const supersededKeys = supersededEntries.map(entry => entry.sequence);
     await userStorage.writeRecords(
       'outbox',
-      Object.fromEntries(entries.map(entry => [entry.sequence, entry])),
+      Object.fromEntries([
+        ...entries.map(entry => [entry.sequence, entry]),
+        ...supersededKeys.map(key => [key, null]),
+      ]),
     );
     store.dispatch(putEntries(entries));
+    store.dispatch(removeEntries(supersededEntries));
+    // A null record that stays is skipped at start-up.
+    await Promise.allSettled([
+      userStorage.removeRecords('outbox', supersededKeys),
+    ]);
   }
 
   async function deleteEntries(entries) {
@@ -45,58 +58,95 @@ export function createOutbox({ store, userStorage, onChange }) {
     store.dispatch(removeEntries(entries));
   }
 
-  function listSupersededEntries(newEntry) {
-    return getScopeEntries(newEntry.mutation).filter(
-      ({ sequence, state, mutation }) =>
-        sequence < newEntry.sequence &&
-        (state === 'rejected' || neverSentIds.has(mutation.mutationId)) &&
-        isSupersededBy(mutation, newEntry.mutation),
+  /** A pending entry that was sent can still arrive, so it must stay ahead of later edits. */
+  function listReplaceableEntries(newEntries) {
+    const scopes = new Set(newEntries.map(entry => getScope(entry.mutation)));
+    return [...scopes]
+      .flatMap(scope => selectScopeEntries(store.getState(), scope))
+      .filter(
+        ({ state, mutation }) =>
+          state === 'rejected' || neverSentIds.has(mutation.mutationId),
+      );
+  }
+
+  function listAcknowledgedEntries() {
+    return selectAllEntries(store.getState()).filter(
+      entry => entry.state === 'acknowledged',
     );
   }
 
   /** Queues the result of `buildMutations` in one write. It is called after earlier changes end. */
   function addMutations(buildMutations) {
     return runInSeries(async () => {
-      const entries = buildMutations().map(mutation => ({
+      const newEntries = buildMutations().map(mutation => ({
         sequence: ++lastSequence,
         state: 'pending',
         mutation,
       }));
-      await writeEntries(entries);
-      entries.forEach(entry => neverSentIds.add(entry.mutation.mutationId));
-      const supersededEntries = entries.flatMap(listSupersededEntries);
-      if (supersededEntries.length > 0) {
-        // The edit is saved even if this fails: the older entries are then sent before it.
-        await Promise.allSettled([deleteEntries(supersededEntries)]);
+      const reducedEntries = [];
+      const supersededEntries = [];
+      for (const entry of listReplaceableEntries(newEntries)) {
+        const remainder = omitSupersededFields(entry, newEntries);
+        if (!remainder) {
+          supersededEntries.push(entry);
+        } else if (remainder !== entry && entry.state === 'rejected') {
+          reducedEntries.push(remainder);
+        }
       }
+      await writeEntries([...reducedEntries, ...newEntries], supersededEntries);
+      newEntries.forEach(entry => neverSentIds.add(entry.mutation.mutationId));
       onChange();
     });
   }
 
-  /** Returns the next entries to push, in queue order. From here on they count as sent. */
+  /** Returns the next entries to push. From here on they count as sent. */
   function takeBatch({ maxCount, excludedScopes }) {
     return runInSeries(() => {
       const batch = Object.entries(store.getState().outbox)
         .filter(([scope]) => !excludedScopes.has(scope))
         .flatMap(([, entries]) => listPushableEntries(entries))
-        .sort((a, b) => a.sequence - b.sequence)
+        .sort(compareByPushOrder)
         .slice(0, maxCount);
       batch.forEach(entry => neverSentIds.delete(entry.mutation.mutationId));
       return batch;
     });
   }
 
+  /** A rejected field that was edited again is dropped, or "Send again" could undo the later edit. */
   function updateEntries(entries) {
-    return runInSeries(() => writeEntries(entries.filter(isQueued)));
+    return runInSeries(() => {
+      const updatedEntries = [];
+      const supersededEntries = [];
+      for (const entry of entries.filter(isQueued)) {
+        const remainder =
+          entry.state === 'rejected'
+            ? omitSupersededFields(entry, getScopeEntries(entry.mutation))
+            : entry;
+        if (remainder) {
+          updatedEntries.push(remainder);
+        } else {
+          supersededEntries.push(entry);
+        }
+      }
+      return writeEntries(updatedEntries, supersededEntries);
+    });
   }
 
   function removeAcknowledgedEntries() {
-    return runInSeries(async () => {
-      const entries = selectAllEntries(store.getState()).filter(
-        entry => entry.state === 'acknowledged',
-      );
-      await deleteEntries(entries);
-    });
+    return runInSeries(() => deleteEntries(listAcknowledgedEntries()));
+  }
+
+  /** They keep their ids, so a server that still has them applies nothing twice. */
+  function requeueAcknowledgedEntries() {
+    return runInSeries(() =>
+      writeEntries(
+        listAcknowledgedEntries().map(({ sequence, mutation }) => ({
+          sequence,
+          state: 'pending',
+          mutation,
+        })),
+      ),
+    );
   }
 
   /** Queues rejected or failed entries again, at their old positions. */
@@ -127,10 +177,17 @@ export function createOutbox({ store, userStorage, onChange }) {
     takeBatch,
     updateEntries,
     removeAcknowledgedEntries,
+    requeueAcknowledgedEntries,
     resendEntries,
     dismissEntries,
     runInSeries,
   };
+}
+
+/** Licenses and devices go first: superseding can move one behind an entry that depends on it. */
+function compareByPushOrder(a, b) {
+  const getRank = entry => (getScope(entry.mutation) === BRANCH_SCOPE ? 0 : 1);
+  return getRank(a) - getRank(b) || a.sequence - b.sequence;
 }
 
 /** Returns `entry` in the state that the server's final `result` gives it. */

@@ -35,8 +35,12 @@ export function isUpload(entry) {
   return entry.mutation.type === 'photo.create';
 }
 
+function isCompletion(entry) {
+  return entry.mutation.type === 'workOrder.complete';
+}
+
 export function isPendingCompletion(entry) {
-  return isPending(entry) && entry.mutation.type === 'workOrder.complete';
+  return isPending(entry) && isCompletion(entry);
 }
 
 /** Returns the mutations that a screen shows on top of the server's data. */
@@ -54,15 +58,36 @@ export function isPatchOfSameRecord(first, second) {
   );
 }
 
-/** Returns whether `newer` leaves nothing of `older` to apply. Both are of one scope. */
-export function isSupersededBy(older, newer) {
-  if (newer.type === 'workOrder.complete') {
-    return older.type === newer.type;
-  }
+function canSupersede(newer, older) {
+  const areCompletions = isCompletion(newer) && isCompletion(older);
   return (
-    isPatchOfSameRecord(older, newer) &&
-    Object.keys(older.payload).every(name => name in newer.payload)
+    newer.sequence > older.sequence &&
+    getScope(newer.mutation) === getScope(older.mutation) &&
+    (areCompletions || isPatchOfSameRecord(newer.mutation, older.mutation))
   );
+}
+
+/**
+ * Returns `entry` without the fields that a later one of `otherEntries` sets: the same object if
+ * there are none, and null if nothing is left to apply.
+ */
+export function omitSupersededFields(entry, otherEntries) {
+  const newerEntries = otherEntries.filter(other => canSupersede(other, entry));
+  if (newerEntries.length === 0) {
+    return entry;
+  }
+  const fields = Object.entries(entry.mutation.payload);
+  const remainingFields = fields.filter(
+    ([name]) => !newerEntries.some(({ mutation }) => name in mutation.payload),
+  );
+  if (remainingFields.length === 0) {
+    return null;
+  }
+  if (remainingFields.length === fields.length) {
+    return entry;
+  }
+  const payload = Object.fromEntries(remainingFields);
+  return { ...entry, mutation: { ...entry.mutation, payload } };
 }
 
 /**
@@ -90,7 +115,7 @@ export function listPushableEntries(entries) {
         case 'clearance.issue':
           return entry === unsentEntries[0];
         case 'workOrder.complete':
-          return unsentEntries.length === 1;
+          return unsentEntries.every(isPendingCompletion);
         default:
           return true;
       }

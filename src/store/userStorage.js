@@ -40,6 +40,9 @@ export function createUserStorage(storage, userId) {
     )) {
       const values = await storage.getMany(ids.map(id => prefix + id));
       for (const id of ids) {
+        if (values[prefix + id] === null) {
+          throw new Error(`Storage has no value for its key=${prefix + id}`);
+        }
         records[id] = JSON.parse(values[prefix + id]);
       }
     }

@@ -29,7 +29,8 @@ export async function loadUserStore(userStorage, user) {
     ),
   );
   store.dispatch(putServerData({ snapshots, ...cache }));
-  store.dispatch(putEntries(Object.values(entries)));
+  // A superseded entry is stored as null until its key is removed.
+  store.dispatch(putEntries(Object.values(entries).filter(Boolean)));
   store.dispatch(putDrafts(drafts));
   store.dispatch(putPreferences(preferences));
   return store;
