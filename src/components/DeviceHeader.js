@@ -5,7 +5,6 @@ import StatusChip from '../controls/StatusChip';
 import { isBatteryLow } from '../core/devices';
 import { DEVICE_TYPES } from '../core/deviceTypes';
 import { SIZES } from '../themes/tokens';
-import { joinDetails } from '../utils/text';
 
 const BatteryLevel = ({ device }) => {
   const isLow = isBatteryLow(device);
@@ -37,7 +36,8 @@ const DeviceHeader = ({ device }) => {
       title={label}
       subtitle={
         <>
-          {joinDetails([hasOwnModel && device.model, device.serial])}
+          {hasOwnModel && `${device.model}\n`}
+          {device.serial}
           {device.batteryPct !== null && <BatteryLevel device={device} />}
         </>
       }

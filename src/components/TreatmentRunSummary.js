@@ -67,7 +67,7 @@ const TreatmentRunSummary = ({ run, deviceSerial, style }) => {
       )}
       {Boolean(run.errorCode) && (
         <IconText icon="alert-circle-outline" color="danger">
-          {`The unit reported error ${run.errorCode}.`}
+          {`The unit reported error ${run.errorCode}. Check the unit.`}
         </IconText>
       )}
     </View>

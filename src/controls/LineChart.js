@@ -7,7 +7,7 @@ import { buildChartLayout } from '../utils/chartLayout';
 
 const DEFAULT_HEIGHT = 168;
 const MAX_DOT_COUNT = 30;
-const MIN_BAND_HEIGHT = 8;
+const MIN_BAND_HEIGHT = 16;
 
 const Series = ({ series, layout }) => {
   const colors = useColors();

@@ -25,3 +25,12 @@ export function getDeviceTypeWarning({ deviceType }, treatmentType) {
   const label = DEVICE_TYPES[deviceType].label.toLowerCase();
   return `${treatmentType.name} does not use a ${label}.`;
 }
+
+/** Puts the devices that `treatmentType` allows first, and a treatment unit before the meters. */
+export function sortDevices(devices, { deviceTypes }) {
+  const isAllowed = device => deviceTypes.includes(device.deviceType);
+  const isUnit = device => device.deviceType === 'treatment_unit';
+  return [...devices].sort(
+    (a, b) => isAllowed(b) - isAllowed(a) || isUnit(b) - isUnit(a),
+  );
+}

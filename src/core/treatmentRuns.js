@@ -39,6 +39,14 @@ export function estimateEndMs(run, nowMs) {
   return Math.min(nowMs, getPlannedEndMs(run));
 }
 
+/** Returns whether the unit ran to its planned end although it was told to stop. */
+export function isStopIgnored(run, { stopSentAtMs, endedAtMs }) {
+  return (
+    endedAtMs - stopSentAtMs >= CONFIRMATION_TIMEOUT_MS &&
+    endedAtMs >= getPlannedEndMs(run)
+  );
+}
+
 /** Returns the label, icon and tone of a run's state. */
 export function describeRunState({ state, endReason }) {
   return END_REASON_DESCRIPTIONS[endReason] ?? STATE_DESCRIPTIONS[state];

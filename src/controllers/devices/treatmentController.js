@@ -1,6 +1,10 @@
 import DeviceError from '../../core/DeviceError';
 import { MAX_TREATMENT_RUN_COUNT } from '../../core/limits';
-import { estimateEndMs, isRunOpen } from '../../core/treatmentRuns';
+import {
+  estimateEndMs,
+  isRunOpen,
+  isStopIgnored,
+} from '../../core/treatmentRuns';
 import { selectOpenRun, selectStopSentAtMs } from '../../store/deviceSelectors';
 import { updateConnection } from '../../store/deviceSlice';
 import { putPreferences } from '../../store/localDataSlice';
@@ -135,20 +139,19 @@ export function createTreatmentController({
 
   async function recordFinish(run, { receivedAtMs, wasTreating }) {
     const stopSentAtMs = selectStopSentAtMs(store.getState(), run);
-    if (stopSentAtMs !== null) {
-      await endRun(run, stopSentAtMs, {
-        state: 'finished',
-        endReason: 'stopped_early',
-      });
+    // A unit that never received this start still reports the end of its previous treatment.
+    if (run.state === 'sent' && stopSentAtMs === null) {
       return;
     }
-    // A unit that never received this start still reports the end of its previous treatment.
-    if (run.state === 'running') {
-      const endedAtMs = wasTreating
-        ? receivedAtMs
-        : estimateEndMs(run, receivedAtMs);
-      await endRun(run, endedAtMs, { state: 'finished' });
-    }
+    const endedAtMs = wasTreating
+      ? receivedAtMs
+      : stopSentAtMs ?? estimateEndMs(run, receivedAtMs);
+    const isStoppedEarly =
+      stopSentAtMs !== null && !isStopIgnored(run, { stopSentAtMs, endedAtMs });
+    await endRun(run, endedAtMs, {
+      state: 'finished',
+      endReason: isStoppedEarly ? 'stopped_early' : null,
+    });
   }
 
   async function recordReport(report) {

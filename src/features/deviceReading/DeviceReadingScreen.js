@@ -8,6 +8,7 @@ import Screen from '../../controls/Screen';
 import ScreenScrollView from '../../controls/ScreenScrollView';
 import SegmentedControl from '../../controls/SegmentedControl';
 import { formatPointName } from '../../core/points';
+import useConfirmation from '../../hooks/useConfirmation';
 import useDiscardGuard from '../../hooks/useDiscardGuard';
 import useReadOnlyReason from '../../hooks/useReadOnlyReason';
 import useServices from '../../hooks/useServices';
@@ -24,28 +25,36 @@ const MODE_OPTIONS = [
   { value: 'instant', label: 'Instant' },
   { value: 'stabilized', label: 'Stabilized' },
 ];
-const DISCARD_TEXT = {
+const DISCARD_DIALOG = {
   title: 'Discard this reading?',
   message: 'The measured value has not been saved.',
+  confirmLabel: 'Discard',
   cancelLabel: 'Keep it',
+  isDestructive: true,
 };
 
 const DeviceReadingScreen = ({ route }) => {
   const { workOrderId } = route.params;
   const { keepAwake } = useServices();
+  const requestConfirmation = useConfirmation();
   const isReadOnly = useReadOnlyReason(workOrderId) !== null;
   const target = useReadingTarget(route.params);
   const { mode, device, point, nextPoint } = target;
   const { measurement, status, hasResult, startMeasurement, resetMeasurement } =
     useMeasurement();
   const [isTyping, setIsTyping] = useState(false);
-  const leaveScreen = useDiscardGuard(hasResult, DISCARD_TEXT);
+  const leaveScreen = useDiscardGuard(hasResult, DISCARD_DIALOG);
 
   useFocusEffect(keepAwake.acquireLock);
 
-  const handleChange = changes => {
+  const changeTarget = changes => {
     resetMeasurement();
     target.changeChoice(changes);
+  };
+  const handleChange = async changes => {
+    if (!hasResult || (await requestConfirmation(DISCARD_DIALOG))) {
+      changeTarget(changes);
+    }
   };
   const handleMeasure = () => {
     // Defaults can change with a sync or a connection; what is being measured must not.
@@ -55,7 +64,7 @@ const DeviceReadingScreen = ({ route }) => {
   const handleSaved = ({ shouldAdvance }) => {
     showSuccessToast(`Saved on ${formatPointName(point)}`);
     if (shouldAdvance) {
-      handleChange({ pointId: nextPoint.id });
+      changeTarget({ pointId: nextPoint.id });
     } else {
       setIsTyping(false);
       leaveScreen();

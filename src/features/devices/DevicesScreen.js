@@ -6,15 +6,20 @@ import FloatingButton, {
 } from '../../controls/FloatingButton';
 import Screen from '../../controls/Screen';
 import ScreenScrollView from '../../controls/ScreenScrollView';
+import { sortDevices } from '../../core/devices';
 import usePairedDevices from '../../hooks/usePairedDevices';
 import useReadOnlyReason from '../../hooks/useReadOnlyReason';
+import useTreatmentType from '../../hooks/useTreatmentType';
 import useWorkOrder from '../../hooks/useWorkOrder';
 import TreatmentRunList from './controls/TreatmentRunList';
 import DeviceCard from './items/DeviceCard';
 
 const DevicesScreen = ({ navigation, route }) => {
   const { workOrderId } = route.params;
-  const devices = usePairedDevices();
+  const devices = sortDevices(
+    usePairedDevices(),
+    useTreatmentType(workOrderId),
+  );
   const { treatmentRuns } = useWorkOrder(workOrderId, ['treatmentRuns']);
   const isReadOnly = useReadOnlyReason(workOrderId) !== null;
   const scanButtonProps = {

@@ -107,6 +107,7 @@ const useStyles = makeStyles(({ colors }) => ({
     justifyContent: 'center',
     pointerEvents: 'none',
   },
+  hint: { textAlign: 'center' },
   frame: {
     width: '64%',
     aspectRatio: 1,

@@ -15,14 +15,22 @@ import useOpenRun from '../../../hooks/useOpenRun';
 import useReferenceData from '../../../hooks/useReferenceData';
 import useTreatmentType from '../../../hooks/useTreatmentType';
 import { SPACING } from '../../../themes/tokens';
-import { formatDateTime } from '../../../utils/dates';
+import { countDaysBetween, formatDate, formatTime } from '../../../utils/dates';
 import DeviceSheet from '../controls/DeviceSheet';
 
+function describeDisconnection(lastSeenAt, nowMs) {
+  if (!lastSeenAt) {
+    return 'Not connected yet.';
+  }
+  const isToday = countDaysBetween(lastSeenAt, nowMs) === 0;
+  const lastSeenText = isToday
+    ? formatTime(lastSeenAt)
+    : formatDate(lastSeenAt);
+  return `Not connected. Last seen ${lastSeenText}.`;
+}
+
 const DisconnectedBanner = ({ lastSeenAt }) => {
-  const nowMs = useNow();
-  const message = lastSeenAt
-    ? `Not connected. Last seen: ${formatDateTime(lastSeenAt, nowMs)}.`
-    : 'Not connected yet.';
+  const message = describeDisconnection(lastSeenAt, useNow());
 
   return (
     <Banner isInline tone="warning" icon="bluetooth-off" message={message} />
