@@ -14,7 +14,7 @@ import { generateId } from '../utils/ids';
  * @property {string} [workOrderId] Absent for a license or a device.
  * @property {string} [recordId] The record to update or delete.
  * @property {object} [payload] The body of a create, with its `id`, or of a command.
- * @property {object} [localFields] What the server will add to a created record.
+ * @property {object} [localFields] Fields of the record that are shown but never sent.
  * @property {object} [values] The new field values of an update.
  * @property {object} [record] The displayed record that `values` change.
  */
@@ -43,6 +43,7 @@ export function createEditController({ store, outbox, getNowMs }) {
       recordId,
       editedAt,
       payload,
+      localFields: edit.localFields,
     };
 
     if (type.endsWith('.update')) {

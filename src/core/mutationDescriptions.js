@@ -1,3 +1,4 @@
+import { formatDate, formatTime } from '../utils/dates';
 import { formatNumber } from '../utils/numbers';
 import { joinDetails } from '../utils/text';
 import { formatReading, listReadingLabels } from './quantities';
@@ -40,6 +41,12 @@ const TITLES = {
 const DETAIL_FORMATTERS = {
   'device.create': ({ serial }) => serial,
   'license.create': ({ type, number }) => joinDetails([type, number]),
+  'license.update': ({ type, number, expiresAt }) =>
+    joinDetails([
+      type?.value,
+      number?.value,
+      expiresAt && `Expires ${formatDate(expiresAt.value)}`,
+    ]),
   'pestEntry.create': ({ species, level, note }) =>
     joinDetails([species, `level ${level}`, note]),
   'photo.create': ({ caption }) => caption,
@@ -55,6 +62,7 @@ const DETAIL_FORMATTERS = {
   'treatmentRun.create': ({ profileName }) => profileName,
   'workOrder.create': ({ clientName }) => clientName,
   'workOrder.reportProblem': ({ reason }) => reason,
+  'workOrder.update': describeOrderPatch,
 };
 
 /** Returns a mutation in the user's words. `detail` can be empty. */
@@ -73,4 +81,19 @@ function describeSiteEdit([name, { value }]) {
   return unit
     ? `${label}: ${formatNumber(value)} ${unit}`
     : `${label}: ${value}`;
+}
+
+function describeOrderPatch(patch) {
+  const scheduledAt = patch.scheduledAt?.value;
+  return joinDetails([
+    patch.clientName?.value,
+    patch.addressLabel?.value,
+    scheduledAt && `${formatDate(scheduledAt)} at ${formatTime(scheduledAt)}`,
+    patch.treatmentTypeId && 'Treatment',
+    patch.assigneeId && 'Technician',
+    patch.licenseId && 'License',
+    patch.repeatInterval && 'Repeat interval',
+    patch.exposureTarget && 'Exposure target',
+    patch.notes?.value,
+  ]);
 }

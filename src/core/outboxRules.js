@@ -6,7 +6,7 @@
  * @property {string | null} recordId
  * @property {string} editedAt
  * @property {object} payload
- * @property {object} [localFields] What the server will add to a created record. Never sent.
+ * @property {object} [localFields] Shown but never sent, such as what the server adds on a create.
  *
  * @typedef {object} OutboxEntry
  * @property {number} sequence The position in the queue, and the storage key.

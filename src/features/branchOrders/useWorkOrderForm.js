@@ -8,6 +8,7 @@ import { getOnlyId } from '../../core/formValues';
 import useRecordForm from '../../hooks/useRecordForm';
 import useReferenceData from '../../hooks/useReferenceData';
 import useSession from '../../hooks/useSession';
+import { buildOrderUpdate } from './orderEdits';
 
 const DEFAULT_START_HOUR = 9;
 
@@ -74,13 +75,7 @@ const useWorkOrderForm = workOrder => {
         workOrderId: payload.id,
         payload,
       }),
-    onUpdate: values =>
-      edits.saveEdit({
-        type: 'workOrder.update',
-        workOrderId: workOrder.id,
-        record: workOrder,
-        values,
-      }),
+    onUpdate: values => edits.saveEdit(buildOrderUpdate(workOrder, values)),
     successMessage: workOrder ? 'Order saved' : 'Order created',
   });
 };

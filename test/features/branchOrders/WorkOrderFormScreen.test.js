@@ -174,6 +174,18 @@ test('edits the notes of an order whose license has expired', async () => {
   ]);
 });
 
+test('names an order that was edited offline on the Sync screen', async () => {
+  const { setConditions } = await renderEditForm(buildWorkOrder());
+  await setConditions({ isOffline: true });
+  await enterText('Notes', 'Use the side gate');
+  await pressButton('Save order');
+
+  await pressButton(/^Sync:/);
+
+  expect(screen.getByText('Use the side gate')).toBeOnTheScreen();
+  expect(screen.getByText(/^WO-1001 · Test client/)).toBeOnTheScreen();
+});
+
 test('asks before discarding typed text', async () => {
   await renderNewOrderForm();
   await enterText('Client', 'Millbrook Foods');

@@ -3,6 +3,7 @@ import useAction from '../../../hooks/useAction';
 import useConfirmation from '../../../hooks/useConfirmation';
 import useSession from '../../../hooks/useSession';
 import { showSuccessToast } from '../../../utils/toasts';
+import { buildOrderCancellation } from '../orderEdits';
 
 const CancelOrderButton = ({ workOrder, onCancelled }) => {
   const { edits } = useSession();
@@ -20,10 +21,7 @@ const CancelOrderButton = ({ workOrder, onCancelled }) => {
       isDestructive: true,
     });
     if (isConfirmed) {
-      await edits.saveEdit({
-        type: 'workOrder.cancel',
-        workOrderId: workOrder.id,
-      });
+      await edits.saveEdit(buildOrderCancellation(workOrder));
       showSuccessToast('Order cancelled');
       onCancelled();
     }

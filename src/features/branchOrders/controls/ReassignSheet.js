@@ -9,6 +9,7 @@ import useSaveEdit from '../../../hooks/useSaveEdit';
 import { findById } from '../../../utils/arrays';
 import { formatCount } from '../../../utils/text';
 import { showSuccessToast } from '../../../utils/toasts';
+import { buildOrderUpdate } from '../orderEdits';
 
 const ReassignSheet = ({ workOrders, onReassigned, onClose }) => {
   const saveEdits = useSaveEdit();
@@ -24,12 +25,7 @@ const ReassignSheet = ({ workOrders, onReassigned, onClose }) => {
   const saveAssignment = async values => {
     const edits = workOrders
       .filter(workOrder => workOrder.licenseId !== values.licenseId)
-      .map(workOrder => ({
-        type: 'workOrder.update',
-        workOrderId: workOrder.id,
-        record: workOrder,
-        values,
-      }));
+      .map(workOrder => buildOrderUpdate(workOrder, values));
     if (await saveEdits(...edits)) {
       showSuccessToast(`${orderCount} reassigned`);
       onReassigned();

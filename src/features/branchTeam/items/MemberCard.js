@@ -11,15 +11,17 @@ import { SPACING } from '../../../themes/tokens';
 import { formatDateTime } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
 
-function getChipProps({ isActive, lastSyncedAt }) {
+const MemberStatusChip = ({ member: { isActive, lastSyncedAt } }) => {
   if (!isActive) {
-    return { tone: 'neutral', icon: 'cancel', label: 'Deactivated' };
+    return <StatusChip tone="neutral" icon="cancel" label="Deactivated" />;
   }
   if (lastSyncedAt === null) {
-    return { tone: 'warning', icon: 'email-outline', label: 'Invited' };
+    return <StatusChip tone="warning" icon="email-outline" label="Invited" />;
   }
-  return { tone: 'success', icon: 'check', label: 'Active' };
-}
+  return lastSyncedAt ? (
+    <StatusChip tone="success" icon="check" label="Active" />
+  ) : null;
+};
 
 /** `member.lastSyncedAt` is undefined while the team comes from the phone's reference data. */
 const MemberCard = ({ member, onPress }) => {
@@ -38,7 +40,7 @@ const MemberCard = ({ member, onPress }) => {
         tone={isActive ? 'primary' : 'neutral'}
         title={displayName}
         subtitle={joinDetails([ROLES[role].label, isCurrentUser && 'You'])}
-        chip={<StatusChip {...getChipProps(member)} />}
+        chip={<MemberStatusChip member={member} />}
       />
       <Divider />
       <View style={styles.details}>

@@ -19,10 +19,9 @@ import useEntryActions from '../useEntryActions';
 /** @param {{ entry: import('../../../core/outboxRules').OutboxEntry }} props */
 const OutboxEntryCard = ({ entry }) => {
   const { getNowMs } = useSession();
-  const workOrder = useWorkOrder(entry.mutation.workOrderId, [
-    'code',
-    'clientName',
-  ]);
+  const workOrder =
+    useWorkOrder(entry.mutation.workOrderId, ['code', 'clientName']) ??
+    entry.mutation.localFields;
   const { title, detail } = describeMutation(entry.mutation);
   const description = joinDetails([title, detail]);
   const { handleResend, handleDismiss } = useEntryActions([entry], {
