@@ -52,6 +52,7 @@ const FakeQrScanner = ({ onScan }) => {
 
 const useStyles = makeStyles(({ colors }) => ({
   panel: {
+    zIndex: 1,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
     backgroundColor: colors.background,

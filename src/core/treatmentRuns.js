@@ -4,6 +4,7 @@ import { formatMeasurement } from './quantities';
 /** How long a unit has to confirm a start or a stop. */
 export const CONFIRMATION_TIMEOUT_MS = 15000;
 
+const STATE_RANKS = { sent: 0, running: 1, finished: 2, error: 2 };
 const STATE_DESCRIPTIONS = {
   sent: { label: 'Sent', icon: 'send-outline', tone: 'warning' },
   running: { label: 'Running', icon: 'play', tone: 'primary' },
@@ -22,6 +23,11 @@ const END_REASON_DESCRIPTIONS = {
 
 export function isRunOpen({ state }) {
   return state === 'sent' || state === 'running';
+}
+
+/** A run's state only advances, whatever the times of the edits. */
+export function isEarlierState(state, run) {
+  return STATE_RANKS[state] < STATE_RANKS[run.state];
 }
 
 export function isStartUnconfirmed({ state, startedAt }, nowMs) {
@@ -64,7 +70,7 @@ export function formatTreatmentParams(params) {
 }
 
 export function listDeviceProfiles(treatmentProfiles, { deviceType }) {
-  return treatmentProfiles.filter(
-    profile => profile.deviceType === deviceType && !profile.isArchived,
-  );
+  return treatmentProfiles
+    .filter(profile => profile.deviceType === deviceType && !profile.isArchived)
+    .sort((a, b) => a.name.localeCompare(b.name));
 }

@@ -2,6 +2,7 @@ import { addRecord, patchRecord, removeRecord } from './collectionReducers';
 import { buildEmptySnapshot } from './emptySnapshot';
 import { countIncludedMutations, updateGasState } from './gasState';
 import { applyPatch } from './patches';
+import { isEarlierState } from './treatmentRuns';
 
 export const DEFAULT_PLAN = {
   widthM: 20,
@@ -56,8 +57,7 @@ const REDUCERS = {
     removeRecord(view, 'pestEntries', mutation),
   'treatmentRun.create': (view, mutation) =>
     addRecord(view, 'treatmentRuns', mutation),
-  'treatmentRun.update': (view, mutation) =>
-    patchRecord(view, 'treatmentRuns', mutation),
+  'treatmentRun.update': updateTreatmentRun,
   'productApplication.create': (view, mutation) =>
     addRecord(view, 'productApplications', mutation),
   'productApplication.delete': (view, mutation) =>
@@ -118,6 +118,17 @@ function updatePlan(view, { payload }) {
     workOrderId: view.id,
   };
   return { ...view, plan: applyPatch(plan, payload) };
+}
+
+function updateTreatmentRun(view, { recordId, payload }) {
+  const treatmentRuns = view.treatmentRuns.map(run => {
+    const state = payload.state?.value ?? run.state;
+    if (run.id !== recordId || isEarlierState(state, run)) {
+      return run;
+    }
+    return { ...applyPatch(run, payload), state };
+  });
+  return { ...view, treatmentRuns };
 }
 
 function deletePhoto(view, mutation) {

@@ -47,9 +47,12 @@ export async function renderConnectedDevice(
 }
 
 /** Renders Device reading on the first of two points. */
-export async function renderDeviceReading(device = GAS_METER) {
+export async function renderDeviceReading(overrides) {
   const points = [buildPoint({ order: 1 }), buildPoint({ order: 2 })];
-  const app = await renderConnectedDevice(device, buildWorkOrder({ points }));
+  const app = await renderConnectedDevice(
+    GAS_METER,
+    buildWorkOrder({ points, ...overrides }),
+  );
   await pressButton('Take reading');
   return app;
 }

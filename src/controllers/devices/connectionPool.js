@@ -82,7 +82,7 @@ export function createConnectionPool({ services, store, shouldReconnect }) {
 
   /** Asks for no permission. A failure schedules the next attempt, through handleClose. */
   function reconnectIfNeeded(deviceId) {
-    if (getDevice(deviceId) && shouldReconnect(deviceId)) {
+    if (!isClosed && getDevice(deviceId) && shouldReconnect(deviceId)) {
       Promise.allSettled([openConnection(deviceId)]);
     }
   }

@@ -40,6 +40,16 @@ export function createDeviceController({
     );
   }
 
+  // After a sign-in the phone has no work orders, and so no runs, until its first pull.
+  if (!store.getState().serverData.lastPulledAt) {
+    const unsubscribe = store.subscribe(() => {
+      if (store.getState().serverData.lastPulledAt) {
+        unsubscribe();
+        reconnectTreatingDevices();
+      }
+    });
+  }
+
   return {
     ...pairings,
     ...readings,

@@ -13,6 +13,7 @@ import useDiscardGuard from '../../hooks/useDiscardGuard';
 import useReadOnlyReason from '../../hooks/useReadOnlyReason';
 import useServices from '../../hooks/useServices';
 import { showSuccessToast } from '../../utils/toasts';
+import ClearanceLimitBanner from './controls/ClearanceLimitBanner';
 import ManualReadingSheet from './controls/ManualReadingSheet';
 import MeasureButton from './controls/MeasureButton';
 import MeasurementCard from './controls/MeasurementCard';
@@ -93,6 +94,10 @@ const DeviceReadingScreen = ({ route }) => {
           onChange={newMode =>
             newMode !== mode && handleChange({ mode: newMode })
           }
+        />
+        <ClearanceLimitBanner
+          workOrderId={workOrderId}
+          readings={measurement.getState().readings}
         />
         <MeasurementCard
           measurement={measurement}

@@ -1,6 +1,7 @@
 import { RECONNECT_DELAY_MS } from '../../../src/controllers/devices/connectionPool';
 import { SAVE_RETRY_DELAY_MS } from '../../../src/controllers/devices/treatmentController';
 import { getPlannedEndMs } from '../../../src/core/treatmentRuns';
+import { createUserStorage } from '../../../src/store/userStorage';
 import { selectWorkOrder } from '../../../src/store/workOrderSelectors';
 import {
   buildHeatOrder,
@@ -10,7 +11,7 @@ import {
   openDeviceSession,
   TREATMENT_UNIT,
 } from '../../support/devices';
-import { LICENSE } from '../../support/factories';
+import { LICENSE, TECHNICIAN } from '../../support/factories';
 import { openTestSession } from '../../support/testPhone';
 
 const DURATION_MS = HEAT_PROFILE.params.durationMin * 60000;
@@ -219,6 +220,18 @@ test('does not reconnect a unit that the user disconnected', async () => {
   await jest.advanceTimersByTimeAsync(RECONNECTION_MS);
 
   expect(fakeDevice.isConnected()).toBe(false);
+});
+
+test('reconnects a running unit after the first pull of a new sign-in', async () => {
+  const { session, services, fakeDevice, restartSession } =
+    await openLaunchedSession();
+  await session.sync.requestSync();
+  await createUserStorage(services.storage, TECHNICIAN.id).clearServerData();
+
+  (await restartSession()).startSession();
+  await jest.advanceTimersByTimeAsync(2000);
+
+  expect(fakeDevice.isConnected()).toBe(true);
 });
 
 test('queues nothing for a report about a read-only work order', async () => {

@@ -3,6 +3,7 @@ import { STABILIZATION_TIMEOUT_MS } from '../../../src/controllers/devices/measu
 import ReadingTargetCard from '../../../src/features/deviceReading/controls/ReadingTargetCard';
 import { listCommandNames } from '../../support/devices';
 import { renderDeviceReading } from '../../support/deviceScreens';
+import { NOW } from '../../support/factories';
 import {
   advanceTime,
   enterText,
@@ -69,6 +70,20 @@ test('says "Still rising" for a slow ramp and offers to measure again', async ()
   expect(screen.getByText('Still rising')).toBeOnTheScreen();
   expect(
     screen.getByRole('button', { name: 'Measure again' }),
+  ).toBeOnTheScreen();
+});
+
+test('warns when a stable value during aeration is above the clearance limit', async () => {
+  const fumigant = { gas: 'PH3', unit: 'ppm', clearanceLimit: 0.3 };
+  const { fakeDevice } = await renderDeviceReading({
+    aerationStartedAt: NOW,
+    productApplications: [{ product: { fumigant }, appliedAt: NOW }],
+  });
+
+  await measureValues(fakeDevice, Array(10).fill(0.304));
+
+  expect(
+    screen.getByText('Above the clearance limit of 0.3 ppm.'),
   ).toBeOnTheScreen();
 });
 

@@ -21,7 +21,7 @@ import { joinDetails } from '../../../utils/text';
 function describeConnection({ status, batteryPct }) {
   return joinDetails([
     CONNECTION_LABELS[status],
-    batteryPct !== null && `Battery ${batteryPct} %`,
+    batteryPct !== null && `Battery\u00a0${batteryPct}\u00a0%`,
   ]);
 }
 

@@ -87,7 +87,7 @@ const Viewfinder = ({ isCodeUnsupported, onScan }) => {
           />
         )}
         <AppText color="textSecondary" style={styles.hint}>
-          Hold the device’s QR code in the frame.
+          Hold the QR code in the frame.
         </AppText>
         <Button
           variant="outline"
