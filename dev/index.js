@@ -55,3 +55,15 @@ async function startPreview() {
 }
 
 startPreview();
+
+// Unlike a phone, a browser scrolls a clipping view to reveal a focused field, which displaces a
+// sheet that is still sliding in.
+document.getElementById('root').addEventListener(
+  'scroll',
+  ({ target }) => {
+    if (getComputedStyle(target).overflowY === 'hidden') {
+      target.scrollTop = 0;
+    }
+  },
+  { capture: true },
+);

@@ -7,9 +7,10 @@ import {
 } from '../store/outboxSelectors';
 import { formatCount } from '../utils/text';
 
+/** The messages have a similar length, so that the first edit does not move the screen by a line. */
 function getOfflineMessage(unsentCount) {
   if (unsentCount === 0) {
-    return 'Offline. You can keep working.';
+    return 'Offline. Changes are saved on this phone.';
   }
   return `Offline. ${formatCount(
     unsentCount,

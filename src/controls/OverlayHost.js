@@ -44,7 +44,7 @@ const OverlayHost = ({ children }) => {
 
 const styles = StyleSheet.create({
   content: { flex: 1 },
-  overlay: { position: 'absolute', inset: 0 },
+  overlay: { position: 'absolute', inset: 0, overflow: 'hidden' },
 });
 
 export default OverlayHost;

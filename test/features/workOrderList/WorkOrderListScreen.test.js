@@ -97,5 +97,5 @@ test('shows a banner while offline', async () => {
 
   await setConditions({ isOffline: true });
 
-  expect(screen.getByText('Offline. You can keep working.')).toBeOnTheScreen();
+  expect(screen.getByText('Offline. Changes are saved on this phone.')).toBeOnTheScreen();
 });
