@@ -54,7 +54,10 @@ const usePlanEditor = ({ workOrderId, plan, points, isReadOnly }) => {
   const unplacedPoints = points.filter(point => !hasPosition(point));
   const pointToPlace =
     mode === 'point' ? findById(unplacedPoints, selectedId) : undefined;
-  const view = usePlanViewport(plan, selectedItem);
+  const view = usePlanViewport(plan, {
+    selectedItem,
+    isEditing: mode !== 'select',
+  });
 
   function changeMode(newMode, itemId = null) {
     setChosenMode(newMode);

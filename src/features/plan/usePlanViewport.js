@@ -32,34 +32,43 @@ function fitClearOfButtons(size, canvas) {
   return above.scale > beside.scale ? above : beside;
 }
 
+function isFitted(viewport) {
+  const { x, y, scale } = fitClearOfButtons(viewport, viewport.canvas);
+  return viewport.x === x && viewport.y === y && viewport.scale === scale;
+}
+
 /**
- * Holds the viewport in a shared value, and reveals a newly selected item. A panel that changes
- * the canvas height does not move the plan, because the user may be aiming the next tap.
+ * Holds the viewport in a shared value, and reveals a newly selected item. A fitted plan follows
+ * the canvas height, except during an edit or a selection, when the user may be aiming a tap.
  */
-const usePlanViewport = ({ widthM, heightM }, selectedItem) => {
+const usePlanViewport = ({ widthM, heightM }, { selectedItem, isEditing }) => {
   const [canvas, setCanvas] = useState(UNMEASURED_CANVAS);
   const viewport = useSharedValue(
     fitClearOfButtons({ widthM, heightM }, canvas),
   );
 
   // Not a dependency of the effect: a snapshot that moves the item must not pan under a finger.
-  const revealSelectedItem = useEffectEvent(current =>
-    selectedItem
-      ? revealPosition(current, selectedItem, REVEAL_MARGIN)
-      : current,
-  );
-
-  useEffect(() => {
+  const updateViewport = useEffectEvent(() => {
     const current = viewport.get();
     const isSameSize =
       current.widthM === widthM &&
       current.heightM === heightM &&
       current.canvas.width === canvas.width;
-    const resized = isSameSize
+    const isKept =
+      isSameSize && (isEditing || Boolean(selectedItem) || !isFitted(current));
+    const resized = isKept
       ? { ...current, canvas }
       : fitClearOfButtons({ widthM, heightM }, canvas);
-    viewport.set(revealSelectedItem(resized));
-  }, [viewport, canvas, widthM, heightM, selectedItem?.id]);
+    viewport.set(
+      selectedItem
+        ? revealPosition(resized, selectedItem, REVEAL_MARGIN)
+        : resized,
+    );
+  });
+
+  useEffect(() => {
+    updateViewport();
+  }, [canvas, widthM, heightM, selectedItem?.id]);
 
   const showPosition = position =>
     viewport.set(revealPosition(viewport.get(), position, REVEAL_MARGIN));

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { PanGestureHandler } from 'react-native-gesture-handler';
 import { buildPlan } from '../../support/factories';
 import {
   dragFinger,
@@ -108,4 +109,15 @@ test('adds and moves a vertex with buttons alone', async () => {
   await pressButton('Move right');
 
   expect((await syncWorkOrder()).plan.outline).toEqual([{ x: 0.05, y: 0 }]);
+});
+
+test('the stack has no back swipe while the plan is open', async () => {
+  const isBackSwipeEnabled = () =>
+    screen.UNSAFE_getAllByType(PanGestureHandler).at(-1).props.enabled;
+
+  await renderPlan();
+  expect(isBackSwipeEnabled()).toBe(false);
+
+  await openTab('Site');
+  expect(isBackSwipeEnabled()).toBe(true);
 });

@@ -13,7 +13,7 @@ import {
   startPinch,
   tapCanvas,
 } from '../../support/planGestures';
-import { pressButton, pressElement } from '../../support/renderApp';
+import { enterText, pressButton, pressElement } from '../../support/renderApp';
 
 const POINT = buildPoint({ label: 'Intake pit', x: 0.5, y: 0.4 });
 const POINT_LOCATION = getLocation(10, 6);
@@ -154,6 +154,32 @@ describe('selecting', () => {
 
     expect(screen.getByText('Intake pit')).toBeOnTheScreen();
     expect(screen.queryByText('Add pest')).toBeNull();
+  });
+});
+
+describe('editing', () => {
+  test('renames the selected point', async () => {
+    const { syncWorkOrder } = await renderPlan({ points: [POINT] });
+    await tapCanvas(POINT_LOCATION);
+    await pressButton('Edit point');
+    await pressButton('Rename');
+
+    await enterText('Name', 'Roof vent');
+    await pressButton('Save');
+
+    expect((await syncWorkOrder()).points[0].label).toBe('Roof vent');
+  });
+
+  test('deletes the selected point without renumbering the others', async () => {
+    const otherPoint = buildPoint({ order: 2, ...TARGET_POSITION });
+    const { syncWorkOrder } = await renderPlan({ points: [POINT, otherPoint] });
+    await tapCanvas(POINT_LOCATION);
+    await pressButton('Edit point');
+
+    await pressButton('Delete point');
+    await pressButton('Delete');
+
+    expect((await syncWorkOrder()).points).toEqual([otherPoint]);
   });
 });
 

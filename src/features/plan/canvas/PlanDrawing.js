@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
+import { RECTANGLE_OUTLINE } from '../../../core/planGeometry';
 import useColors from '../../../hooks/styles/useColors';
 import { buildExteriorPath, buildGridPath, buildOutlinePath } from './paths';
 
@@ -19,6 +20,9 @@ const PlanDrawing = ({ viewport, dragPositions, vertices, outlineColor }) => {
   }));
   const exteriorProps = useAnimatedProps(() => ({
     d: buildExteriorPath(viewport.get()),
+  }));
+  const borderProps = useAnimatedProps(() => ({
+    d: buildOutlinePath(RECTANGLE_OUTLINE, viewport.get()),
   }));
   const outlineProps = useAnimatedProps(() => {
     const outline = vertices.map(
@@ -45,6 +49,12 @@ const PlanDrawing = ({ viewport, dragPositions, vertices, outlineColor }) => {
         fill={colors.background}
         fillOpacity={0.65}
         fillRule="evenodd"
+      />
+      <AnimatedPath
+        animatedProps={borderProps}
+        fill="none"
+        stroke={colors.inputBorder}
+        strokeOpacity={0.5}
       />
       <AnimatedPath
         animatedProps={outlineProps}

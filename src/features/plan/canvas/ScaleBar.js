@@ -60,8 +60,11 @@ const ScaleBar = ({ viewport }) => {
 const useStyles = makeStyles(({ colors }) => ({
   container: {
     position: 'absolute',
-    left: SPACING.lg,
-    bottom: SPACING.md,
+    left: SPACING.sm,
+    bottom: SPACING.sm,
+    padding: SPACING.xs,
+    borderRadius: SPACING.xs,
+    backgroundColor: colors.surface,
     alignItems: 'center',
   },
   bar: {

@@ -13,6 +13,8 @@ import EditorPanel from '../panels/EditorPanel';
 import PlanOptionsSheet from '../sheets/PlanOptionsSheet';
 import usePlanEditor from '../usePlanEditor';
 
+// Below this height the canvas needs the room of the legend, which stays in Plan options.
+const MIN_LEGEND_HEIGHT = 480;
 const MODES = [
   { value: 'select', label: 'Select', icon: 'cursor-default-outline' },
   { value: 'outline', label: 'Outline', icon: 'vector-polygon' },
@@ -25,6 +27,7 @@ const PlanEditor = ({ workOrder, isReadOnly }) => {
   const editor = usePlanEditor({ workOrderId, plan, points, isReadOnly });
   const { actions, view } = editor;
   const [isOptionsSheetOpen, setIsOptionsSheetOpen] = useState(false);
+  const [isLegendVisible, setIsLegendVisible] = useState(false);
   const [handleUndo] = useAction(actions.undoChange);
   const summaries = useMemo(() => summarizePoints(workOrder), [workOrder]);
   const isSelfCrossing = useMemo(
@@ -43,7 +46,12 @@ const PlanEditor = ({ workOrder, isReadOnly }) => {
   );
 
   return (
-    <View style={styles.container}>
+    <View
+      style={styles.container}
+      onLayout={({ nativeEvent }) =>
+        setIsLegendVisible(nativeEvent.layout.height >= MIN_LEGEND_HEIGHT)
+      }
+    >
       {!isReadOnly && (
         <View style={styles.modes}>
           <SegmentedControl
@@ -66,7 +74,11 @@ const PlanEditor = ({ workOrder, isReadOnly }) => {
           onOpenOptions={() => setIsOptionsSheetOpen(true)}
         />
       </View>
-      <EditorPanel workOrderId={workOrderId} {...planProps} />
+      <EditorPanel
+        isLegendVisible={isLegendVisible}
+        workOrderId={workOrderId}
+        {...planProps}
+      />
       {isOptionsSheetOpen && (
         <PlanOptionsSheet
           workOrderId={workOrderId}

@@ -20,7 +20,7 @@ const PlanSetup = ({ workOrder }) => {
         <CardHeader
           icon="floor-plan"
           title="How big is the site?"
-          subtitle="As seen from above. For a silo, enter its diameter twice. You can change this later."
+          subtitle="As seen from above. For a silo, enter its diameter twice."
         />
         <PlanSizeFields form={form} onSubmit={handleSave} />
         <Button label="Draw the plan" isBusy={isSaving} onPress={handleSave} />

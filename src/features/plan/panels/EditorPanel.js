@@ -33,7 +33,14 @@ const HintPanel = ({ title, hint, actionLabel, onAction }) => {
 };
 
 /** Chooses the panel for the mode and the selection. One with buttons replaces the action bar. */
-const EditorPanel = ({ workOrderId, editor, plan, summaries, isReadOnly }) => {
+const EditorPanel = ({
+  workOrderId,
+  editor,
+  plan,
+  summaries,
+  isReadOnly,
+  isLegendVisible,
+}) => {
   const navigation = useNavigation();
   const { mode, selectedId, selectedItem, pointToPlace, unplacedPoints } =
     editor;
@@ -112,6 +119,7 @@ const EditorPanel = ({ workOrderId, editor, plan, summaries, isReadOnly }) => {
   }
   return (
     <OverviewPanel
+      isLegendVisible={isLegendVisible}
       plan={plan}
       hasPoints={summaries.length > 0}
       isReadOnly={isReadOnly}

@@ -23,12 +23,12 @@ function getHint({ hasPoints, isReadOnly }) {
   return isReadOnly ? 'Tap a point to see it.' : 'Tap a point, or drag it.';
 }
 
-const OverviewPanel = ({ plan, hasPoints, isReadOnly }) => (
+const OverviewPanel = ({ plan, hasPoints, isReadOnly, isLegendVisible }) => (
   <Panel>
     <AppText variant="label">
       {joinDetails([describeOutline(plan), getHint({ hasPoints, isReadOnly })])}
     </AppText>
-    <MarkerLegend />
+    {isLegendVisible && <MarkerLegend />}
   </Panel>
 );
 
