@@ -14,7 +14,7 @@ export const gallery = {
       selectionLimit: maxCount,
       maxWidth: MAX_PHOTO_SIDE_PX,
       maxHeight: MAX_PHOTO_SIDE_PX,
-      // A quality below 1 forces re-encoding, which turns HEIC into JPEG.
+      // On iOS a quality below 1 forces re-encoding, which turns HEIC into JPEG.
       quality: PHOTO_JPEG_QUALITY,
     });
     if (errorCode) {
@@ -22,6 +22,10 @@ export const gallery = {
         'gallery_failed',
         `The picker got errorCode=${errorCode}: ${errorMessage}`,
       );
+    }
+    // The picker returns an image that it could not load, such as one in iCloud, without a size.
+    if (!assets.every(asset => asset.width > 0)) {
+      throw new CodedError('gallery_failed', 'A picked image has no width');
     }
     return assets.map(({ uri, width, height }) => ({
       sourceUri: uri,
