@@ -13,13 +13,11 @@ import CaptionSheet from './controls/CaptionSheet';
 import FailedUploadBanner from './controls/FailedUploadBanner';
 import PhotoGrid from './controls/PhotoGrid';
 import PhotoViewer from './controls/PhotoViewer';
-import useDeletePhoto from './useDeletePhoto';
 
 const PhotosScreen = ({ route }) => {
   const { workOrderId } = route.params;
   const workOrder = useWorkOrder(workOrderId, ['photos']);
   const isReadOnly = useReadOnlyReason(workOrderId) !== null;
-  const deletePhoto = useDeletePhoto(workOrderId);
   const [viewedPhotoId, setViewedPhotoId] = useState(null);
   const [editedPhotoId, setEditedPhotoId] = useState(null);
 
@@ -52,7 +50,7 @@ const PhotosScreen = ({ route }) => {
             workOrderId={workOrderId}
             photos={photos}
             onOpen={setViewedPhotoId}
-            onDelete={isReadOnly ? undefined : deletePhoto}
+            isReadOnly={isReadOnly}
           />
           {!isReadOnly && (
             <IconText icon="gesture-tap-hold">
@@ -69,7 +67,6 @@ const PhotosScreen = ({ route }) => {
           isReadOnly={isReadOnly}
           onSelect={setViewedPhotoId}
           onEditCaption={setEditedPhotoId}
-          onDelete={deletePhoto}
           onClose={() => setViewedPhotoId(null)}
         />
       )}

@@ -16,14 +16,14 @@ function describeDeletion(photo, plan) {
   return `${subject} will be removed from ${source}. This cannot be undone.`;
 }
 
-/** Returns a handler that confirms and deletes a photo. */
-const useDeletePhoto = workOrderId => {
+/** Returns a handler that confirms and deletes `photo`. */
+const useDeletePhoto = (workOrderId, photo) => {
   const { photos } = useSession();
   const { plan } = useWorkOrder(workOrderId, ['plan']);
   const user = useUser();
   const requestConfirmation = useConfirmation();
 
-  const [deletePhoto] = useAction(async photo => {
+  const [deletePhoto] = useAction(async () => {
     if (!canDeleteRecord(photo, user)) {
       showErrorToast(getErrorMessage({ code: 'not_record_owner' }));
       return;

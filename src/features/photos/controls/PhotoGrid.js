@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../../themes/tokens';
 import PhotoTile from '../items/PhotoTile';
 
-const PhotoGrid = ({ workOrderId, photos, onOpen, onDelete }) => (
+const PhotoGrid = ({ workOrderId, photos, isReadOnly, onOpen }) => (
   <View style={styles.grid}>
     {photos.map((photo, index) => (
       <View key={photo.id} style={styles.cell}>
@@ -10,8 +10,8 @@ const PhotoGrid = ({ workOrderId, photos, onOpen, onDelete }) => (
           workOrderId={workOrderId}
           photo={photo}
           photoNumber={index + 1}
-          onPress={() => onOpen(photo.id)}
-          onLongPress={onDelete && (() => onDelete(photo))}
+          isReadOnly={isReadOnly}
+          onOpen={onOpen}
         />
       </View>
     ))}

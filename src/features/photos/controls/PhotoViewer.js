@@ -16,6 +16,7 @@ import { selectUploadState } from '../../../store/photoSelectors';
 import { SPACING } from '../../../themes/tokens';
 import { formatDateTime } from '../../../utils/dates';
 import { UPLOAD_STATES } from '../uploadStates';
+import useDeletePhoto from '../useDeletePhoto';
 import FailedUploadBanner from './FailedUploadBanner';
 
 const PhotoViewer = ({
@@ -25,13 +26,13 @@ const PhotoViewer = ({
   isReadOnly,
   onSelect,
   onEditCaption,
-  onDelete,
   onClose,
 }) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const user = useUser();
   const nowMs = useNow();
+  const deletePhoto = useDeletePhoto(workOrderId, photo);
   const uploadState = useSelector(state =>
     selectUploadState(state, workOrderId, photo.id),
   );
@@ -52,7 +53,7 @@ const PhotoViewer = ({
             icon="trash-can-outline"
             label="Delete"
             color="onMedia"
-            onPress={() => onDelete(photo)}
+            onPress={deletePhoto}
           />
         )
       }

@@ -1,4 +1,5 @@
 import { makeStyles } from '@rneui/themed';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import PhotoImage from '../../../components/PhotoImage';
@@ -15,14 +16,16 @@ import {
 import { formatTime } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
 import { UPLOAD_STATES } from '../uploadStates';
+import useDeletePhoto from '../useDeletePhoto';
 
 const TEXT_PROPS = {
   numberOfLines: 1,
   maxFontSizeMultiplier: MAX_BAR_FONT_SCALE,
 };
 
-const PhotoTile = ({ workOrderId, photo, photoNumber, ...touchableProps }) => {
+const PhotoTile = ({ workOrderId, photo, photoNumber, isReadOnly, onOpen }) => {
   const styles = useStyles();
+  const deletePhoto = useDeletePhoto(workOrderId, photo);
   const uploadState = useSelector(state =>
     selectUploadState(state, workOrderId, photo.id),
   );
@@ -32,7 +35,8 @@ const PhotoTile = ({ workOrderId, photo, photoNumber, ...touchableProps }) => {
     <Touchable
       aria-label={joinDetails([`Photo ${photoNumber}`, photo.caption, label])}
       style={[styles.tile, uploadState === 'failed' && styles.failed]}
-      {...touchableProps}
+      onPress={() => onOpen(photo.id)}
+      onLongPress={isReadOnly ? undefined : deletePhoto}
     >
       <PhotoImage photoId={photo.id} style={styles.image} />
       <View style={styles.details}>
@@ -75,4 +79,4 @@ const useStyles = makeStyles(({ colors }) => ({
   stateLabel: { flexShrink: 1 },
 }));
 
-export default PhotoTile;
+export default memo(PhotoTile);

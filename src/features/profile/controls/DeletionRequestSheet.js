@@ -19,7 +19,7 @@ const DeletionRequestSheet = ({ retentionYears, onConfirm, onClose }) => {
   return (
     <Sheet
       title="Delete your data?"
-      subtitle="A coordinator removes it permanently."
+      subtitle="A coordinator removes it for good."
       footer={
         <>
           {!isOnline && (
