@@ -37,10 +37,6 @@
         height: 100vh;
         overflow: clip;
       }
-      /* The browser would scroll an overlay to a field that is focused while its sheet slides in. */
-      #root :has(> [role='dialog']) {
-        overflow: clip;
-      }
       /* In a window as narrow as a phone, the simulator is below the app. */
       #simulator {
         padding: 16px;

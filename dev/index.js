@@ -13,7 +13,15 @@ import { drawSitePicture } from './fakes/sitePicture';
 import { createSimulator } from './simulator/simulator';
 import SimulatorPanel from './simulator/SimulatorPanel';
 
+/** The browser scrolls an overlay to a field that is focused while its sheet still slides in. */
+function resetOverlayScroll({ target }) {
+  if (target.firstElementChild?.role === 'dialog') {
+    target.scrollTop = 0;
+  }
+}
+
 async function startPreview() {
+  window.addEventListener('scroll', resetOverlayScroll, { capture: true });
   const simulator = createSimulator({ isOffline: !navigator.onLine });
   window.addEventListener('offline', () =>
     simulator.setState({ isOffline: true }),
