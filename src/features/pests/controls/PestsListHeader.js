@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
   header: { gap: SPACING.md },
   titleRow: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'baseline',
     justifyContent: 'space-between',
   },
   titleRowWithButton: { marginVertical: -SPACING.md },

@@ -65,7 +65,6 @@ const styles = StyleSheet.create({
     marginHorizontal: SPACING.xs,
     paddingVertical: SPACING.sm,
     borderRadius: RADII.input,
-    overflow: 'hidden',
     textAlign: 'center',
   },
 });

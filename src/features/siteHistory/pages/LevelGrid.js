@@ -12,6 +12,9 @@ import LevelLegend from '../controls/LevelLegend';
 import GridRow, { getGridWidth, VISIT_COLUMN_WIDTH } from '../items/GridRow';
 import PointLevelsRow from '../items/PointLevelsRow';
 
+// Below FlashList's default, because each mounted row has a cell for every visit.
+const DRAW_DISTANCE = 150;
+
 /**
  * Points by visits, latest visit first. The dates are outside the vertical list and the names
  * follow `scrollX`, so that both stay in view.
@@ -86,6 +89,7 @@ const LevelGrid = ({ history: { points, visits } }) => {
           <Divider />
           <FlashList
             data={points}
+            drawDistance={DRAW_DISTANCE}
             keyExtractor={point => point.seriesPointId}
             renderItem={renderPoint}
           />
