@@ -1,16 +1,8 @@
 import SetupRecordList from '../../components/SetupRecordList';
 import EmptyState from '../../controls/EmptyState';
 import { DEVICE_TYPES } from '../../core/deviceTypes';
-import { formatMeasurement } from '../../core/quantities';
+import { formatTreatmentParams } from '../../core/treatmentRuns';
 import useReferenceData from '../../hooks/useReferenceData';
-import { formatDuration } from '../../utils/dates';
-
-const MINUTE_MS = 60000;
-
-function describeProfile({ params: { setpoint, unit, durationMin } }) {
-  const measurement = formatMeasurement({ value: setpoint, unit });
-  return `${measurement} for ${formatDuration(durationMin * MINUTE_MS)}`;
-}
 
 const TreatmentProfilesScreen = () => {
   const { treatmentProfiles } = useReferenceData();
@@ -20,7 +12,7 @@ const TreatmentProfilesScreen = () => {
       title="Treatment profiles"
       records={treatmentProfiles}
       getIcon={profile => DEVICE_TYPES[profile.deviceType].icon}
-      describeRecord={describeProfile}
+      describeRecord={profile => formatTreatmentParams(profile.params)}
       emptyState={
         <EmptyState
           icon="tune-variant"
