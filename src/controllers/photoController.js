@@ -1,4 +1,3 @@
-import { MAX_PHOTO_COUNT } from '../core/limits';
 import { isUnsent, isUpload } from '../core/outboxRules';
 import { countRemainingPhotos } from '../core/photos';
 import { putPhotoUris } from '../store/localDataSlice';
@@ -67,29 +66,18 @@ export function createPhotoController({
     await deleteFilesExcept([]);
   }
 
-  /** Moves the image at `sourceUri` out of temporary storage and queues it. Resolves with its id. */
-  async function addPhoto({
+  /** Moves the image at `sourceUri` out of temporary storage. Resolves with the edit that queues it. */
+  async function importImage(
     workOrderId,
-    sourceUri,
-    width,
-    height,
-    caption = '',
-  }) {
-    const { photos } = selectWorkOrder(store.getState(), workOrderId);
-    if (countRemainingPhotos(photos) === 0) {
-      throw new CodedError(
-        'too_many_photos',
-        `workOrderId=${workOrderId} already has ${MAX_PHOTO_COUNT} photos`,
-      );
-    }
+    { sourceUri, width, height, caption = '' },
+  ) {
     const id = generateId();
     try {
       await files.importFile(sourceUri, getPhotoPath(id));
     } catch (error) {
       throw new StorageWriteError(error);
     }
-    registerFiles([getPhotoFileName(id, 'content')]);
-    await edits.saveEdit({
+    return {
       type: 'photo.create',
       workOrderId,
       payload: { id, caption, takenAt: new Date(getNowMs()).toISOString() },
@@ -100,8 +88,32 @@ export function createPhotoController({
         storageKey: null,
         isInherited: false,
       },
-    });
-    return id;
+    };
+  }
+
+  /** Queues all of `images` or none. Resolves with their ids. */
+  async function addPhotos(workOrderId, images) {
+    const { photos } = selectWorkOrder(store.getState(), workOrderId);
+    const remainingCount = countRemainingPhotos(photos);
+    // The picker of older Android versions ignores its selection limit.
+    if (images.length > remainingCount) {
+      throw new CodedError(
+        'too_many_photos',
+        `Got ${images.length} images with remainingCount=${remainingCount}`,
+      );
+    }
+    const photoEdits = await Promise.all(
+      images.map(image => importImage(workOrderId, image)),
+    );
+    const photoIds = photoEdits.map(edit => edit.payload.id);
+    registerFiles(photoIds.map(id => getPhotoFileName(id, 'content')));
+    await edits.saveEdits(photoEdits);
+    return photoIds;
+  }
+
+  async function addPhoto({ workOrderId, ...image }) {
+    const [photoId] = await addPhotos(workOrderId, [image]);
+    return photoId;
   }
 
   /** The delete is queued even for an unsent photo: an upload may have arrived unacknowledged. */
@@ -187,6 +199,7 @@ export function createPhotoController({
     loadFiles,
     deleteDownloadedFiles,
     addPhoto,
+    addPhotos,
     deletePhoto,
     downloadPhoto,
     downloadOfflineFiles,

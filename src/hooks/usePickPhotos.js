@@ -11,19 +11,15 @@ import useWorkOrder from './useWorkOrder';
  */
 const usePickPhotos = ({ workOrderId, canPickSeveral, onAdded }) => {
   const { gallery } = useServices();
-  const { addPhoto } = useSession().photos;
+  const { addPhotos } = useSession().photos;
   const { photos } = useWorkOrder(workOrderId, ['photos']);
 
   return useAction(async () => {
     const images = await gallery.pickImages(
       canPickSeveral ? countRemainingPhotos(photos) : 1,
     );
-    const photoIds = [];
-    for (const image of images) {
-      photoIds.push(await addPhoto({ workOrderId, ...image }));
-    }
-    if (photoIds.length > 0) {
-      onAdded(photoIds);
+    if (images.length > 0) {
+      onAdded(await addPhotos(workOrderId, images));
     }
   });
 };
