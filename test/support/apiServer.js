@@ -27,10 +27,15 @@ function generateDatabaseUrl() {
   return url.href;
 }
 
-/** With `isSeeded`, the database has the demo branch and the logins of dev/accounts.json. */
-export async function startApiServer({ isSeeded = false } = {}) {
+/**
+ * With `isSeeded`, the database has the demo branch and the logins of dev/accounts.json.
+ * With another server's `databaseUrl`, this one is a second process on that database.
+ */
+export async function startApiServer({
+  isSeeded = false,
+  databaseUrl = generateDatabaseUrl(),
+} = {}) {
   const port = await findFreePort();
-  const databaseUrl = generateDatabaseUrl();
   const mediaDirectory = await fs.mkdtemp(
     path.join(os.tmpdir(), 'pestmark-media-'),
   );
@@ -107,6 +112,7 @@ export async function startApiServer({ isSeeded = false } = {}) {
     port,
     baseUrl: `http://127.0.0.1:${port}`,
     databaseUrl,
+    processId: child.pid,
     runPython,
     createBranch,
     waitForSignInCode,
