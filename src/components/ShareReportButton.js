@@ -7,7 +7,8 @@ import useWorkOrder from '../hooks/useWorkOrder';
 import { selectScopeEntries } from '../store/outboxSelectors';
 import { showErrorToast } from '../utils/toasts';
 
-const ShareReportButton = ({ workOrderId, variant }) => {
+/** With `isSecondary` it is narrow enough to share a line with the main action. */
+const ShareReportButton = ({ workOrderId, isSecondary = false }) => {
   const { sharing, store, sync } = useSession();
   const workOrder = useWorkOrder(workOrderId, ['id', 'code']);
   const hasPendingEntries = () =>
@@ -29,9 +30,10 @@ const ShareReportButton = ({ workOrderId, variant }) => {
 
   return (
     <Button
-      variant={variant}
+      variant={isSecondary ? 'outline' : 'primary'}
       icon="share-variant-outline"
-      label="Share report"
+      aria-label="Share report"
+      label={isSecondary ? 'Share' : 'Share report'}
       isBusy={isSharing}
       onPress={handleShare}
     />

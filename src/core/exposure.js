@@ -52,15 +52,16 @@ export function evaluateExposure(workOrder, target) {
   if (workOrder.points.length === 0) {
     return null;
   }
-  const targetReadings = workOrder.readings
-    .filter(reading => isTargetReading(reading, target))
-    .sort((a, b) => Date.parse(a.takenAt) - Date.parse(b.takenAt));
+  const targetReadings = workOrder.readings.filter(reading =>
+    isTargetReading(reading, target),
+  );
   const readingsByPoint = groupByKey(
     targetReadings,
     reading => reading.pointId,
   );
   const points = workOrder.points.map(point => {
     const readings = readingsByPoint.get(point.id) ?? [];
+    readings.sort((a, b) => Date.parse(a.takenAt) - Date.parse(b.takenAt));
     const holdDurationSeconds = calculateHoldDurationSeconds(
       readings,
       target.threshold,

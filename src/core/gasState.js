@@ -38,11 +38,7 @@ export function updateGasState(view, mutation, previousView) {
  * Replaying those could restore an aeration or a clearance that the record withdrew.
  */
 export function countIncludedMutations(snapshot, mutations) {
-  const storedIds = new Set(
-    [...snapshot.productApplications, ...snapshot.readings].map(
-      record => record.id,
-    ),
-  );
+  const storedIds = getGasRecordIds(snapshot);
   const deletedIds = new Set(
     mutations
       .filter(({ type }) => type.endsWith('.delete'))
@@ -72,22 +68,19 @@ export function countIncludedMutations(snapshot, mutations) {
  */
 export function applyRejectedGasRecords(view, rejectedMutations) {
   // The view has a rejected record once a coordinator has added it as a late field record.
-  const listRejectedRecords = (type, storedRecords) =>
+  const storedIds = getGasRecordIds(view);
+  const listRejectedRecords = type =>
     rejectedMutations
       .filter(mutation => mutation.type === type)
       .map(({ payload, localFields }) => ({ ...localFields, ...payload }))
-      .filter(record => !findById(storedRecords, record.id));
+      .filter(record => !storedIds.has(record.id));
 
   const applications = listFumigantApplications({
-    productApplications: listRejectedRecords(
-      'productApplication.create',
-      view.productApplications,
-    ),
+    productApplications: listRejectedRecords('productApplication.create'),
   });
-  const hasHighReading = listRejectedRecords(
-    'reading.create',
-    view.readings,
-  ).some(reading => isUnclearedHighReading(view, reading));
+  const hasHighReading = listRejectedRecords('reading.create').some(reading =>
+    isUnclearedHighReading(view, reading),
+  );
   if (applications.length === 0 && !hasHighReading) {
     return view;
   }
@@ -128,6 +121,10 @@ export function listIssuedChecks(view) {
     { ...view, readings },
     Date.parse(view.clearedAt),
   ).filter(check => check.reading);
+}
+
+function getGasRecordIds({ productApplications, readings }) {
+  return new Set([...productApplications, ...readings].map(({ id }) => id));
 }
 
 function startAeration(view, { editedAt }) {

@@ -13,7 +13,7 @@ const DECISION_VERBS = {
   'lateRecords.dismiss': 'Dismissed',
 };
 
-// By mutation type and patched field. Each takes the new value and the reference data.
+// By mutation type and patched field. Each takes the new value, the reference data and the patch.
 const FIELD_FORMATTERS = {
   'workOrder.update': {
     assigneeId: (id, { users }) =>
@@ -42,7 +42,10 @@ const FIELD_FORMATTERS = {
     label: label => (label ? `Named “${label}”` : 'Name removed'),
     x: () => 'Moved',
   },
-  'treatmentRun.update': { state: state => describeRunState({ state }) },
+  'treatmentRun.update': {
+    state: (state, _referenceData, { endReason }) =>
+      describeRunState({ state, endReason: endReason?.value }).label,
+  },
 };
 
 /**
@@ -88,7 +91,7 @@ export function describeHistoryEntry(entry, context) {
     const changes = Object.entries(FIELD_FORMATTERS[type])
       .filter(([name]) => payload[name])
       .map(([name, formatField]) =>
-        formatField(payload[name].value, context.referenceData),
+        formatField(payload[name].value, context.referenceData, payload),
       );
     const hasTarget = type === 'point.update' || type === 'treatmentRun.update';
     return {

@@ -1,6 +1,7 @@
 import { formatDate, formatTime } from '../utils/dates';
 import { formatNumber } from '../utils/numbers';
 import { joinDetails } from '../utils/text';
+import { formatAmount } from './products';
 import { formatReading, listReadingLabels } from './quantities';
 import { SITE_FIELDS } from './siteFields';
 
@@ -53,8 +54,7 @@ const DETAIL_FORMATTERS = {
   'photo.update': ({ caption }) => caption?.value,
   'point.create': ({ order, label }) => joinDetails([`Point ${order}`, label]),
   'point.update': ({ label }) => label?.value,
-  'productApplication.create': ({ amount, unit }) =>
-    `${formatNumber(amount)} ${unit}`,
+  'productApplication.create': formatAmount,
   'reading.create': reading =>
     joinDetails([formatReading(reading), ...listReadingLabels(reading)]),
   'siteData.update': patch =>

@@ -1,4 +1,4 @@
-import { formatMeasurement } from './quantities';
+import { formatMeasuredValue, formatMeasurement } from './quantities';
 
 const SMALLER_UNITS = new Map([
   ['kg', 'g'],
@@ -56,11 +56,8 @@ export function formatActiveIngredient({
   activeIngredient,
   activeIngredientPct,
 }) {
-  const percentage = formatMeasurement({
-    value: activeIngredientPct,
-    unit: '%',
-  });
-  return `${activeIngredient} ${percentage}`;
+  const percentage = formatMeasuredValue(activeIngredientPct);
+  return `${activeIngredient} ${percentage}\u00a0%`;
 }
 
 export function formatAmount({ amount, unit }) {

@@ -69,6 +69,7 @@ const TreatmentRecordScreen = ({ navigation, route }) => {
       </ScreenScrollView>
       <TreatmentActionBar
         workOrder={workOrder}
+        treatmentType={treatmentType}
         isReadOnly={isReadOnly}
         onRecordProduct={handleRecordProduct}
         onOpenClearance={handleOpenClearance}

@@ -3,8 +3,6 @@ import {
   listUncheckedPoints,
   MIN_OUTLINE_VERTEX_COUNT,
 } from '../../core/completion';
-import { evaluateExposure, getExposureTarget } from '../../core/exposure';
-import { describeExposureTarget, formatSeconds } from '../../core/exposureText';
 import { SITE_FIELDS } from '../../core/siteFields';
 import { formatNumber } from '../../utils/numbers';
 import { formatCount, formatList, joinDetails } from '../../utils/text';
@@ -35,18 +33,6 @@ export function listCompletionSteps({ workOrder, treatmentType, draft }) {
     steps.push(describeClearanceStep(missing));
   }
   return steps;
-}
-
-/** Returns the warning for a missed exposure target, which does not block Complete, or null. */
-export function describeMissedTarget(workOrder, treatmentType) {
-  const target = getExposureTarget(workOrder, treatmentType);
-  const exposure = target && evaluateExposure(workOrder, target);
-  if (!target || exposure?.isReached) {
-    return null;
-  }
-  const actual = formatSeconds(exposure?.worst.holdDurationSeconds ?? 0);
-  const expected = describeExposureTarget(target);
-  return `Exposure target not reached: ${actual} of ${expected}. The report will say so.`;
 }
 
 function buildDoneStep(screen, title, detail) {

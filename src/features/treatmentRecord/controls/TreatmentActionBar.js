@@ -1,14 +1,19 @@
 import ShareReportButton from '../../../components/ShareReportButton';
 import BottomBar from '../../../controls/BottomBar';
 import Button from '../../../controls/Button';
+import { describeMissedTarget } from '../../../core/exposureText';
 import { getConfirmedStatus } from '../../../core/workOrders';
 import useAction from '../../../hooks/useAction';
 import useConfirmation from '../../../hooks/useConfirmation';
 import useSession from '../../../hooks/useSession';
 
+const AERATION_MESSAGE =
+  'Only readings taken from now on count toward clearance. The fumigant and any reading above its limit can no longer be deleted.';
+
 /** The next step of the treatment, if there is one. */
 const TreatmentActionBar = ({
   workOrder,
+  treatmentType,
   isReadOnly,
   onRecordProduct,
   onOpenClearance,
@@ -17,10 +22,12 @@ const TreatmentActionBar = ({
   const requestConfirmation = useConfirmation();
 
   const [handleStartAeration] = useAction(async () => {
+    const exposureWarning = describeMissedTarget(workOrder, treatmentType);
     const isConfirmed = await requestConfirmation({
       title: 'Start aeration now?',
-      message:
-        'Only readings taken from now on count toward clearance. The fumigant and any reading above its limit can no longer be deleted.',
+      message: exposureWarning
+        ? `${exposureWarning}\n\n${AERATION_MESSAGE}`
+        : AERATION_MESSAGE,
       confirmLabel: 'Start now',
     });
     if (isConfirmed) {

@@ -20,10 +20,7 @@ const CompletedOrderActions = ({ workOrderId }) => {
 
   return (
     <ButtonRow>
-      <ShareReportButton
-        workOrderId={workOrderId}
-        variant={canReview ? 'outline' : 'primary'}
-      />
+      <ShareReportButton workOrderId={workOrderId} isSecondary={canReview} />
       {canReview && (
         <Button
           label="Mark as reviewed"

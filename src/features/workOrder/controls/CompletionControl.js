@@ -5,6 +5,7 @@ import { useSelector } from 'react-redux';
 import AppText from '../../../controls/AppText';
 import Button from '../../../controls/Button';
 import ProgressBar from '../../../controls/ProgressBar';
+import { describeMissedTarget } from '../../../core/exposureText';
 import { isRunOpen } from '../../../core/treatmentRuns';
 import useAction from '../../../hooks/useAction';
 import useReferenceRecord from '../../../hooks/useReferenceRecord';
@@ -13,7 +14,7 @@ import useWorkOrder from '../../../hooks/useWorkOrder';
 import { selectDraft } from '../../../store/workOrderSelectors';
 import { SPACING } from '../../../themes/tokens';
 import { showSuccessToast } from '../../../utils/toasts';
-import { describeMissedTarget, listCompletionSteps } from '../completionSteps';
+import { listCompletionSteps } from '../completionSteps';
 import CompletionSheet from './CompletionSheet';
 
 const CompletionControl = ({ workOrderId, onOpenScreen }) => {
