@@ -8,6 +8,8 @@ const OptionSheet = ({
   subtitle,
   options,
   value,
+  listHeader,
+  listFooter,
   footer,
   onChange,
   onClose,
@@ -19,6 +21,7 @@ const OptionSheet = ({
 
   return (
     <Sheet title={title} subtitle={subtitle} footer={footer} onClose={onClose}>
+      {listHeader}
       <RowGroup role="radiogroup" aria-label={title}>
         {options.map(option => (
           <RadioRow
@@ -30,6 +33,7 @@ const OptionSheet = ({
           />
         ))}
       </RowGroup>
+      {listFooter}
     </Sheet>
   );
 };

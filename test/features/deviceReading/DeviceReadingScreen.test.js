@@ -3,7 +3,7 @@ import { STABILIZATION_TIMEOUT_MS } from '../../../src/controllers/devices/measu
 import ReadingTargetCard from '../../../src/features/deviceReading/controls/ReadingTargetCard';
 import { listCommandNames } from '../../support/devices';
 import { renderDeviceReading } from '../../support/deviceScreens';
-import { NOW } from '../../support/factories';
+import { buildPoint, NOW } from '../../support/factories';
 import {
   advanceTime,
   enterText,
@@ -56,6 +56,19 @@ test('a round takes two taps for each point', async () => {
       { pointId: workOrder.points[1].id, value: 0.2 },
     ]),
   );
+});
+
+test('finds a point among 200 by its number', async () => {
+  const points = Array.from({ length: 200 }, (_, index) =>
+    buildPoint({ order: index + 1 }),
+  );
+  await renderDeviceReading({ points });
+  await pressButton(/Point 1/);
+
+  await enterText('Number or name', '187');
+  await pressElement('radio', /Point 187/);
+
+  expect(screen.getByRole('button', { name: /Point 187/ })).toBeOnTheScreen();
 });
 
 test('says "Still rising" for a slow ramp and offers to measure again', async () => {

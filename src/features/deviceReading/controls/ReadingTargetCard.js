@@ -17,6 +17,7 @@ import useSession from '../../../hooks/useSession';
 import useTreatmentType from '../../../hooks/useTreatmentType';
 import { formatDateTime } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
+import PointSheet from './PointSheet';
 
 function describeConnection({ status, batteryPct }) {
   return joinDetails([
@@ -114,22 +115,14 @@ const ReadingTargetCard = ({ workOrderId, target, isReadOnly, onChange }) => {
         />
       )}
       {sheetName === 'point' && (
-        <OptionSheet
-          title="Point"
+        <PointSheet
           options={pointSummaries.map(summary => ({
             value: summary.point.id,
             label: formatPointName(summary.point),
             detail: describeLastReading(summary.readings, getNowMs()),
           }))}
           value={point?.id}
-          footer={
-            <Button
-              variant="outline"
-              icon="plus"
-              label="Add point"
-              onPress={handleAddPoint}
-            />
-          }
+          onAddPoint={handleAddPoint}
           onChange={pointId => pointId !== point?.id && onChange({ pointId })}
           onClose={closeSheet}
         />
