@@ -4,7 +4,6 @@ import { formatNumber } from '../utils/numbers';
 import { formatCount, joinDetails } from '../utils/text';
 import { describeExposureTarget } from './exposureText';
 import { describeMutation } from './mutationDescriptions';
-import { formatPointName } from './points';
 import { REPEAT_INTERVALS } from './repeatIntervals';
 import { describeRunState } from './treatmentRuns';
 
@@ -108,6 +107,6 @@ function describePayload(mutation, { recordsById, referenceData }) {
   return joinDetails([
     findById(referenceData.products, productId)?.name,
     describeMutation(mutation).detail,
-    point && formatPointName(point),
+    point && describeMutation({ type: 'point.create', payload: point }).detail,
   ]);
 }

@@ -52,7 +52,9 @@ const DETAIL_FORMATTERS = {
     joinDetails([species, `level ${level}`, note]),
   'photo.create': ({ caption }) => caption,
   'photo.update': ({ caption }) => caption?.value,
-  'point.create': ({ order, label }) => joinDetails([`Point ${order}`, label]),
+  // Without `order`, the server numbers the point.
+  'point.create': ({ order, label }) =>
+    joinDetails([order && `Point ${order}`, label]),
   'point.update': ({ label }) => label?.value,
   'productApplication.create': formatAmount,
   'reading.create': reading =>

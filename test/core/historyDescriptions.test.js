@@ -56,6 +56,12 @@ test('names the product of an application', () => {
   );
 });
 
+test('names a point that has no number yet by its label', () => {
+  const entry = { type: 'point.create', payload: { label: 'Bagging line' } };
+
+  expect(describeHistoryEntry(entry, CONTEXT).detail).toBe('Bagging line');
+});
+
 test('counts the late field records of a decision', () => {
   const entry = { type: 'lateRecords.add', payload: { recordCount: 2 } };
 

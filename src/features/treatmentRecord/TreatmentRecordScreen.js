@@ -41,13 +41,14 @@ const TreatmentRecordScreen = ({ navigation, route }) => {
           />
         )}
         {target && <ExposureCard workOrder={workOrder} target={target} />}
-        {hasApplications ? (
+        {hasApplications && (
           <TreatmentSteps
             workOrder={workOrder}
             isReadOnly={isReadOnly}
             onOpenClearance={handleOpenClearance}
           />
-        ) : (
+        )}
+        {!hasApplications && !workOrder.hasRejectedGasRecord && (
           <EmptyState
             icon="flask-outline"
             title="No product recorded"

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import IconBadge from '../../../controls/IconBadge';
 import ListRow from '../../../controls/ListRow';
 import RowCard from '../../../controls/RowCard';
+import SectionTitle from '../../../controls/SectionTitle';
 import useWorkOrder from '../../../hooks/useWorkOrder';
 
 const CoordinatorLinks = ({ workOrderId }) => {
@@ -14,26 +15,29 @@ const CoordinatorLinks = ({ workOrderId }) => {
     return null;
   }
   return (
-    <RowCard>
-      {canEdit && (
-        <ListRow
-          leading={<IconBadge icon="pencil-outline" />}
-          title="Edit order"
-          onPress={() =>
-            navigation.navigate('WorkOrderForm', {
-              editedWorkOrderId: workOrderId,
-            })
-          }
-        />
-      )}
-      {isOnServer && (
-        <ListRow
-          leading={<IconBadge icon="history" />}
-          title="History"
-          onPress={() => navigation.navigate('History', { workOrderId })}
-        />
-      )}
-    </RowCard>
+    <>
+      <SectionTitle>Manage</SectionTitle>
+      <RowCard>
+        {canEdit && (
+          <ListRow
+            leading={<IconBadge icon="pencil-outline" />}
+            title="Edit order"
+            onPress={() =>
+              navigation.navigate('WorkOrderForm', {
+                editedWorkOrderId: workOrderId,
+              })
+            }
+          />
+        )}
+        {isOnServer && (
+          <ListRow
+            leading={<IconBadge icon="history" />}
+            title="History"
+            onPress={() => navigation.navigate('History', { workOrderId })}
+          />
+        )}
+      </RowCard>
+    </>
   );
 };
 
