@@ -7,6 +7,13 @@ export const SAMPLE_INTERVAL_MS = 1000;
 const LOW_BATTERY_PCT = 12;
 const ERROR_MESSAGE = { t: 'err', code: 'E12' };
 
+function getSampleFactor(index, { isNeverStable, isRising }) {
+  if (isNeverStable) {
+    return 1 + 0.2 * Math.sin(index);
+  }
+  return isRising ? 1 + 0.002 * index : 1;
+}
+
 /** The firmware of one device, as docs/devices.md describes it: bytes in, bytes out. */
 export function createFakeDevice({ model, simulator }) {
   const receivedCommands = [];
@@ -33,12 +40,12 @@ export function createFakeDevice({ model, simulator }) {
   }
 
   function sendSamples({ index, isStream }) {
-    const { isAerated, isNeverStable, hasDeviceError } = simulator.getState();
+    const { isAerated, hasDeviceError } = simulator.getState();
     if (hasDeviceError) {
       sendMessage(ERROR_MESSAGE);
       return;
     }
-    const factor = isNeverStable ? 1 + 0.2 * Math.sin(index) : 1;
+    const factor = getSampleFactor(index, simulator.getState());
     for (const sample of model.listSamples({
       index,
       isStream,

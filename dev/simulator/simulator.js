@@ -13,6 +13,7 @@ export const SIMULATOR_SWITCHES = {
     isBluetoothOff: 'Bluetooth off',
     isOutOfRange: 'Out of range (drops the link)',
     isNeverStable: 'Readings never stabilize',
+    isRising: 'Readings rise slowly',
     isAerated: 'Aerated air (PH₃ at 0.1 ppm)',
     hasDeviceError: 'Error E12',
     isBatteryLow: 'Low battery',
