@@ -1,6 +1,7 @@
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { OverlayContext } from '../context/OverlayContext';
+import DoubleTapGuard from './DoubleTapGuard';
 
 /**
  * Draws sheets and dialogs above `children`. They are not native modals, because iOS cannot
@@ -38,6 +39,8 @@ const OverlayHost = ({ children }) => {
           {element}
         </View>
       ))}
+      {/* Remounts when an overlay opens or closes, which puts another button under the finger. */}
+      <DoubleTapGuard key={Object.keys(overlaysById).join()} />
     </OverlayContext>
   );
 };
