@@ -4,7 +4,6 @@
  */
 import { MIN_OUTLINE_VERTEX_COUNT } from './completion';
 
-// The polygon's area is 0.5 % less than the circle's.
 const CIRCLE_VERTEX_COUNT = 36;
 // Absorbs floating-point error, in the units of a Position.
 const EPSILON = 1e-12;
@@ -16,11 +15,15 @@ export const RECTANGLE_OUTLINE = [
   { x: 0, y: 1 },
 ];
 
-/** Returns the largest circle that fits the plan, as a polygon. */
+/** Returns a regular polygon that has the area of the largest circle that fits the plan. */
 export function buildCircleOutline({ widthM, heightM }) {
-  const radiusM = Math.min(widthM, heightM) / 2;
+  const stepAngle = (2 * Math.PI) / CIRCLE_VERTEX_COUNT;
+  // The area of a polygon with its vertices on a circle, relative to that of the circle.
+  const areaRatio = Math.sin(stepAngle) / stepAngle;
+  const radiusM = Math.min(widthM, heightM) / 2 / Math.sqrt(areaRatio);
   return Array.from({ length: CIRCLE_VERTEX_COUNT }, (_, index) => {
-    const angle = (2 * Math.PI * index) / CIRCLE_VERTEX_COUNT;
+    // Half a step turns an edge to each side of the plan, so that every vertex is on the plan.
+    const angle = (index + 0.5) * stepAngle;
     return {
       x: 0.5 + (radiusM * Math.sin(angle)) / widthM,
       y: 0.5 - (radiusM * Math.cos(angle)) / heightM,
