@@ -63,6 +63,10 @@ export function getHighestLevel(findings) {
     : null;
 }
 
+export function describeLevel(level) {
+  return level === null ? 'no entry' : `level ${level}`;
+}
+
 /** Returns "Rice weevil, severe · Grain mite, low", "No pests", or "" if `findings` is empty. */
 export function describePests(findings) {
   if (findings.length === 0) {

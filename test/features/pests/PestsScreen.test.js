@@ -106,6 +106,20 @@ test('shows what the last visit found at a point', async () => {
   expect(screen.getByText('Last time: Roof rat, high')).toBeOnTheScreen();
 });
 
+test('shows a point’s level at each previous visit, oldest first', async () => {
+  await renderPestsTab({
+    previousVisits: [
+      buildPreviousVisit([{ species: 'Roof rat', level: 1 }]),
+      buildPreviousVisit([{ species: 'Roof rat', level: 4 }]),
+      buildPreviousVisit([]),
+    ],
+  });
+
+  expect(screen.getByRole('button', { name: /^Point 1 / })).toHaveTextContent(
+    /Trend:–41/,
+  );
+});
+
 test('offers no edits on a completed order', async () => {
   const { updateOnServer } = await renderPestsTab();
 

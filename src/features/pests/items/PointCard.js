@@ -6,9 +6,12 @@ import Button from '../../../controls/Button';
 import Card from '../../../controls/Card';
 import Divider from '../../../controls/Divider';
 import Icon from '../../../controls/Icon';
-import IconText from '../../../controls/IconText';
 import Touchable from '../../../controls/Touchable';
-import { describePests } from '../../../core/pestEntries';
+import {
+  describeLevel,
+  describePests,
+  getHighestLevel,
+} from '../../../core/pestEntries';
 import {
   describeFindings,
   formatPointName,
@@ -17,6 +20,7 @@ import {
 import { listPointVisits } from '../../../core/previousVisits';
 import { SPACING } from '../../../themes/tokens';
 import { joinDetails } from '../../../utils/text';
+import LevelTrend from './LevelTrend';
 
 /** @param {{ summary: import('../../../core/points').PointSummary }} props */
 const PointCard = ({
@@ -30,9 +34,13 @@ const PointCard = ({
   const { point, level, isChecked } = summary;
   const hasPests = level > 0;
   const findingsText = describeFindings(summary);
-  const [lastVisit] = listPointVisits(previousVisits, point);
-  const lastPests = describePests(lastVisit?.findings ?? []);
+  const visits = listPointVisits(previousVisits, point);
+  const lastPests = describePests(visits[0]?.findings ?? []);
   const lastTimeText = lastPests && `Last time: ${lastPests}`;
+  const trendLevels = visits
+    .map(visit => getHighestLevel(visit.findings))
+    .reverse();
+  const hasTrend = visits.slice(1).some(visit => visit.findings.length > 0);
 
   return (
     <Card style={styles.card}>
@@ -41,6 +49,10 @@ const PointCard = ({
           formatPointName(point),
           findingsText,
           lastTimeText,
+          hasTrend &&
+            `Trend, oldest visit first: ${trendLevels
+              .map(describeLevel)
+              .join(', ')}`,
         ])}
         style={styles.summary}
         onPress={onOpen}
@@ -57,8 +69,11 @@ const PointCard = ({
             {findingsText}
           </AppText>
           {Boolean(lastTimeText) && (
-            <IconText icon="history">{lastTimeText}</IconText>
+            <AppText variant="secondary" color="textSecondary">
+              {lastTimeText}
+            </AppText>
           )}
+          {hasTrend && <LevelTrend levels={trendLevels} />}
         </View>
         <Icon name="chevron-right" />
       </Touchable>

@@ -1,42 +1,20 @@
 import { memo } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet } from 'react-native';
+import PestLevelCell from '../../../components/PestLevelCell';
+import { describeLevel } from '../../../core/pestEntries';
 import { formatPointName } from '../../../core/points';
-import useColors from '../../../hooks/styles/useColors';
-import { PEST_LEVEL_COLORS } from '../../../themes/palettes';
-import {
-  MAX_BAR_FONT_SCALE,
-  RADII,
-  SPACING,
-  TYPOGRAPHY,
-} from '../../../themes/tokens';
+import { RADII, SPACING, TYPOGRAPHY } from '../../../themes/tokens';
 import GridRow, { VISIT_COLUMN_WIDTH } from './GridRow';
-
-// One native view with primitive props, because a recycled row updates a cell for every visit.
-const LevelCell = memo(({ level, fill, text }) => (
-  <Text
-    maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-    style={[styles.cell, { backgroundColor: fill, color: text }]}
-  >
-    {level ?? '–'}
-  </Text>
-));
 
 function describeLevels(levels, visitDates) {
   return levels
-    .map(
-      (level, index) =>
-        `${visitDates[index]}: ${
-          level === null ? 'no entry' : `level ${level}`
-        }`,
-    )
+    .map((level, index) => `${visitDates[index]}: ${describeLevel(level)}`)
     .reverse()
     .join('; ');
 }
 
 /** @param {{ point: import('../../../api/schema').TrendPoint, visitDates: string[] }} props */
 const PointLevelsRow = ({ point, visitDates, scrollX }) => {
-  const colors = useColors();
-  const emptyColors = { fill: colors.background, text: colors.textSecondary };
   const name = formatPointName(point);
 
   return (
@@ -48,11 +26,7 @@ const PointLevelsRow = ({ point, visitDates, scrollX }) => {
       scrollX={scrollX}
     >
       {point.levels.toReversed().map((level, index) => (
-        <LevelCell
-          key={index}
-          level={level}
-          {...(PEST_LEVEL_COLORS[level] ?? emptyColors)}
-        />
+        <PestLevelCell key={index} level={level} style={styles.cell} />
       ))}
     </GridRow>
   );
@@ -65,7 +39,6 @@ const styles = StyleSheet.create({
     marginHorizontal: SPACING.xs,
     paddingVertical: SPACING.sm,
     borderRadius: RADII.input,
-    textAlign: 'center',
   },
 });
 
