@@ -45,6 +45,13 @@ async function selectTechnician() {
   await pressElement('radio', /Test Technician/);
 }
 
+async function endSeries() {
+  await pressButton('End series');
+  await screen.findByText('End this series?');
+  await pressButton('End series');
+  await advanceTime(POLL_INTERVAL_MS);
+}
+
 test('schedules a follow-up in three taps', async () => {
   const { listFollowUps } = await renderFollowUpSheet();
 
@@ -114,12 +121,33 @@ test('a coordinator ends a series', async () => {
   });
   const { server } = await renderWorkOrder(workOrder, 'Info', COORDINATOR_DATA);
 
-  await pressButton('End series');
-  await screen.findByText('End this series?');
-  await pressButton('End series');
-  await advanceTime(POLL_INTERVAL_MS);
+  await endSeries();
 
   expect(server.getWorkOrder(workOrder.id).repeatInterval).toBeNull();
+});
+
+test('a coordinator ends a series from a completed visit', async () => {
+  const workOrder = buildWorkOrder({ assigneeId: COORDINATOR.id });
+  const series = { seriesId: workOrder.id, repeatInterval: 'month' };
+  const nextVisit = buildWorkOrder({
+    ...series,
+    licenseId: TECHNICIAN_LICENSE.id,
+  });
+  const { server } = await renderWorkOrder(workOrder, 'Info', {
+    ...COORDINATOR_DATA,
+    workOrders: [workOrder, nextVisit],
+  });
+  server.updateWorkOrder(workOrder.id, {
+    ...series,
+    status: 'completed',
+    completedAt: NOW,
+  });
+  await advanceTime(POLL_INTERVAL_MS);
+
+  await endSeries();
+
+  expect(server.getWorkOrder(workOrder.id).repeatInterval).toBeNull();
+  expect(screen.queryByText('Every month')).not.toBeOnTheScreen();
 });
 
 test('a technician sees the interval but cannot end the series', async () => {

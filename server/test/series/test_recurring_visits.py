@@ -93,6 +93,29 @@ async def test_replayed_and_concurrent_completes_create_one_visit(
     assert len(await list_pending()) == 1
 
 
+async def test_complete_added_from_late_records_creates_the_next_visit_of_the_new_assignee(
+    technician_client,
+    colleague_client,
+    coordinator_client,
+    create_work_order,
+    reassign_work_order,
+    list_pending,
+):
+    work_order = await create_work_order(repeatInterval="week")
+    await reassign_work_order(work_order)
+    former_assignee = OrderClient(technician_client, work_order)
+    await former_assignee.post_command("start")
+    await technician_client.patch_site_data(work_order, areaM2=100)
+    await technician_client.upload_photo(work_order)
+    await former_assignee.post_command("complete")
+    path = f"/work-orders/{work_order['id']}/late-records"
+    entry_ids = [entry["id"] for entry in (await coordinator_client.get_json(path))["items"]]
+
+    await coordinator_client.post(f"{path}/add", json={"ids": entry_ids})
+
+    assert [visit["assigneeId"] for visit in await list_pending()] == [colleague_client.user_id]
+
+
 async def test_visit_is_created_although_the_license_expires_before_it(
     create_license, create_work_order, complete_work_order, list_pending
 ):

@@ -1,10 +1,12 @@
 import { screen } from '@testing-library/react-native';
+import { getErrorMessage } from '../../../src/core/errorMessages';
 import {
   buildPestEntry,
   buildPoint,
   buildReading,
   COORDINATOR,
 } from '../../support/factories';
+import { buildApplication, buildInstant } from '../../support/fumigation';
 import {
   buildPreviousVisit,
   POINT,
@@ -68,6 +70,21 @@ test('says how many records a deleted point takes with it', async () => {
   await pressButton('Delete point');
 
   expect(screen.getByText(/2 readings and 1 pest entry/)).toBeOnTheScreen();
+});
+
+test('refuses to delete a point with a reading above the limit after aeration', async () => {
+  await renderPointDetail({
+    productApplications: [buildApplication()],
+    readings: [buildReading({ pointId, value: 400 })],
+    lastAeratedAt: buildInstant('07:00'),
+  });
+
+  await pressButton('Delete point');
+
+  expect(
+    screen.getByText(getErrorMessage({ code: 'locked_by_aeration' })),
+  ).toBeOnTheScreen();
+  expect(screen.queryByText('Delete point 1?')).not.toBeOnTheScreen();
 });
 
 test('says so when another phone deletes the point', async () => {
