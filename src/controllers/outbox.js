@@ -132,8 +132,16 @@ export function createOutbox({ store, userStorage, onChange }) {
     });
   }
 
+  /** A removed work order keeps them, because its snapshot is no longer updated. */
   function removeAcknowledgedEntries() {
-    return runInSeries(() => deleteEntries(listAcknowledgedEntries()));
+    return runInSeries(() => {
+      const { removedWorkOrderIds } = store.getState().serverData;
+      return deleteEntries(
+        listAcknowledgedEntries().filter(
+          ({ mutation }) => !removedWorkOrderIds.includes(mutation.workOrderId),
+        ),
+      );
+    });
   }
 
   /** They keep their ids, so a server that still has them applies nothing twice. */

@@ -76,6 +76,18 @@ test('keeps a reassigned order that has outbox entries', async () => {
   });
 });
 
+test('still shows accepted work on a reassigned order that it keeps', async () => {
+  const phone = await openSyncPhone();
+  await phone.saveSiteData({ areaM2: 12 });
+  await phone.runFaultySync(isPull, loseRequest);
+  await phone.addReadings(1);
+  phone.assignOrder(COORDINATOR);
+
+  await phone.runSync();
+
+  expect(phone.getView().siteData.areaM2).toBe(12);
+});
+
 test('removes a reassigned order without entries, and its draft', async () => {
   const phone = await openSyncPhone();
   await saveDraft(phone);

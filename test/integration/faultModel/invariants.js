@@ -1,12 +1,14 @@
 /** What must hold once every fault has ended and every phone has synced. */
 import { isDeepStrictEqual } from 'node:util';
-import { isPendingCompletion } from '../../../src/core/outboxRules';
+import { isPendingCompletion, isUnsent } from '../../../src/core/outboxRules';
 import { getConfirmedStatus } from '../../../src/core/workOrders';
 import { isSameEdit } from './ledger';
 import { getFieldKey, getViewValues, listRecords } from './viewValues';
 
 function isStillListed(edit) {
-  return edit.phone.getEntries().some(entry => isSameEdit(entry, edit));
+  return edit.phone
+    .getEntries()
+    .some(entry => isUnsent(entry) && isSameEdit(entry, edit));
 }
 
 function isDeleted(edits, recordId) {
@@ -117,17 +119,20 @@ function listFutureEditTimes({ snapshot }) {
     .map(editedAt => `The server stored the future editedAt=${editedAt}`);
 }
 
-/** Only entries that wait for the user, and a Complete behind them, may remain. */
+/** Behind entries that wait for the user, only Complete and a removed order's work may remain. */
 function listStuckEntries({ phones }) {
   const isBlocked = ({ state }) => state === 'rejected' || state === 'failed';
+  function canRemain(phone, entry) {
+    const isRetained =
+      entry.state === 'acknowledged' && phone.getView()?.isRemoved;
+    return (
+      phone.getEntries().some(isBlocked) &&
+      (isBlocked(entry) || isPendingCompletion(entry) || isRetained)
+    );
+  }
   return phones
-    .map(phone => phone.getEntries())
-    .flatMap(entries =>
-      entries.filter(
-        entry =>
-          !isBlocked(entry) &&
-          !(isPendingCompletion(entry) && entries.some(isBlocked)),
-      ),
+    .flatMap(phone =>
+      phone.getEntries().filter(entry => !canRemain(phone, entry)),
     )
     .map(({ mutation, state }) => `${mutation.type} stayed ${state}`);
 }
