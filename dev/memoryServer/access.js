@@ -29,6 +29,26 @@ export function getRecord(records, id) {
   return record;
 }
 
+/** Throws 404 for a technician to whom the work order was never assigned. */
+export function getKnownWorkOrder({ data, user }, id) {
+  const workOrder = getRecord(data.workOrders, id);
+  const wasAssigned = [workOrder, ...data.formerAssignments].some(
+    assignment => assignment.id === id && assignment.assigneeId === user.id,
+  );
+  if (user.role !== 'coordinator' && !wasAssigned) {
+    throw new HttpError(404, 'not_found');
+  }
+  return workOrder;
+}
+
+export function getVisibleWorkOrder({ data, user }, id) {
+  const workOrder = getKnownWorkOrder({ data, user }, id);
+  if (user.role !== 'coordinator' && workOrder.assigneeId !== user.id) {
+    throw new HttpError(403, 'work_order_reassigned');
+  }
+  return workOrder;
+}
+
 /** Replaces the record instead of changing it, because tests share their records. */
 export function updateRecord(data, collectionName, id, changes) {
   const record = { ...getRecord(data[collectionName], id), ...changes };

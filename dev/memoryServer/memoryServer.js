@@ -8,12 +8,14 @@ import { historyRoutes } from './routes/historyRoutes';
 import { overviewRoutes } from './routes/overviewRoutes';
 import { photoRoutes } from './routes/photoRoutes';
 import { profileRoutes } from './routes/profileRoutes';
-import { setupRoutes } from './routes/setupRoutes';
+import { referenceRoutes } from './routes/referenceRoutes';
 import { seriesRoutes } from './routes/seriesRoutes';
+import { setupRoutes } from './routes/setupRoutes';
 import { syncRoutes } from './routes/syncRoutes';
 import { teamRoutes } from './routes/teamRoutes';
 import { workOrderRoutes } from './routes/workOrderRoutes';
 import { writeRoutes } from './routes/writeRoutes';
+import { checkBody } from './validation';
 
 // A handler gets { data, user, token, request, params, query, body } and returns JSON or a Response.
 const HANDLERS = {
@@ -24,6 +26,7 @@ const HANDLERS = {
   ...overviewRoutes,
   ...photoRoutes,
   ...profileRoutes,
+  ...referenceRoutes,
   ...setupRoutes,
   ...seriesRoutes,
   ...syncRoutes,
@@ -40,24 +43,28 @@ function matchRoute(method, path) {
     );
     const match = pattern.exec(`${method} ${path}`);
     if (match) {
-      return { handler, params: match.groups ?? {} };
+      return { route, handler, params: match.groups ?? {} };
     }
   }
   throw new HttpError(404, 'not_found');
 }
 
+async function readJsonBody(request) {
+  const isJson = request.headers.get('Content-Type') === 'application/json';
+  const text = isJson && (await request.text());
+  return text ? JSON.parse(text) : undefined;
+}
+
 async function handleRequest(data, request) {
   const { pathname, searchParams } = new URL(request.url);
-  const { handler, params } = matchRoute(request.method, pathname);
+  const { route, handler, params } = matchRoute(request.method, pathname);
   const token = request.headers.get('Authorization')?.replace('Bearer ', '');
   const user = findById(data.users, data.userIdsByToken[token]);
   if (!user?.isActive && !PUBLIC_PATHS.includes(pathname)) {
     throw new HttpError(401, 'invalid_token');
   }
-  const body =
-    request.headers.get('Content-Type') === 'application/json'
-      ? await request.json()
-      : undefined;
+  const body = await readJsonBody(request);
+  checkBody(route, body);
   const result = await handler({
     data,
     user,
@@ -82,6 +89,8 @@ export function createMemoryServer(initialData) {
     workOrders: [],
     deletionRequests: [],
     mutationLog: [],
+    tombstoneIds: [],
+    formerAssignments: [],
     photoFiles: {},
     codesByEmail: {},
     passwordsByEmail: {},

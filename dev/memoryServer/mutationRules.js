@@ -5,8 +5,10 @@ import { applyPatch } from '../../src/core/patches';
 import { findById } from '../../src/utils/arrays';
 import { getCalendarDate } from '../../src/utils/dates';
 import { computeUuidV5 } from '../../src/utils/uuidV5';
+import { getRecord } from './access';
 import { CLEARANCE_RULES } from './clearanceRules';
 import HttpError from './HttpError';
+import { checkRecordRules } from './recordRules';
 
 const COORDINATOR_TYPES = [
   'license.create',
@@ -49,13 +51,21 @@ function checkAssignment(data, { assigneeId, licenseId, scheduledAt }) {
 }
 
 const RULES = {
-  'workOrder.create': ({ data, mutation }) =>
-    checkAssignment(data, mutation.payload),
+  'workOrder.create': ({ data, mutation: { payload } }) => {
+    requireReference(data.treatmentTypes, payload.treatmentTypeId);
+    checkAssignment(data, payload);
+  },
   'workOrder.update': ({ data, workOrder, mutation: { payload } }) => {
     if (payload.assigneeId || payload.licenseId || payload.scheduledAt) {
       checkAssignment(data, applyPatch(workOrder, payload));
     }
   },
+  'license.create': ({ data, mutation }) =>
+    requireReference(data.users, mutation.payload.holderId),
+  'license.update': ({ data, mutation }) =>
+    getRecord(data.licenses, mutation.recordId),
+  'device.update': ({ data, mutation }) =>
+    getRecord(data.devices, mutation.recordId),
   'device.create': ({ data, mutation: { payload } }) => {
     if (payload.id !== computeUuidV5(data.branch.id, payload.serial)) {
       throw new HttpError(422, 'invalid_device_id');
@@ -75,6 +85,7 @@ const RULES = {
   },
   ...CLEARANCE_RULES,
   'workOrder.cancel': ({ workOrder }) => requireStatus(workOrder, 'pending'),
+  'workOrder.review': ({ workOrder }) => requireStatus(workOrder, 'completed'),
   'workOrder.complete': ({ workOrder, data }) => {
     requireStatus(workOrder, 'in_progress');
     const missing = listMissingRequirements(
@@ -105,8 +116,8 @@ function checkTechnicianAccess({ data, user, workOrder, mutation }) {
   if (workOrder.assigneeId !== user.id) {
     throw new HttpError(403, 'work_order_reassigned');
   }
-  if (workOrder.status === 'completed' || workOrder.status === 'cancelled') {
-    throw new HttpError(409, `work_order_${workOrder.status}`);
+  if (workOrder.status === 'completed') {
+    throw new HttpError(409, 'work_order_completed');
   }
   const editDate = getCalendarDate(mutation.editedAt, data.branch.timeZone);
   if (
@@ -120,6 +131,12 @@ function checkTechnicianAccess({ data, user, workOrder, mutation }) {
 export function checkMutation(context) {
   if (context.user.role === 'technician') {
     checkTechnicianAccess(context);
+  }
+  if (context.workOrder?.status === 'cancelled') {
+    throw new HttpError(409, 'work_order_cancelled');
+  }
+  if (context.workOrder) {
+    checkRecordRules(context);
   }
   RULES[context.mutation.type]?.(context);
 }

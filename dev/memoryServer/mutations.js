@@ -3,13 +3,20 @@ import { buildReferenceDataView } from '../../src/core/referenceDataView';
 import { buildWorkOrderView } from '../../src/core/workOrderView';
 import { findById } from '../../src/utils/arrays';
 import { generateId } from '../../src/utils/ids';
+import { getKnownWorkOrder } from './access';
 import HttpError from './HttpError';
 import { checkMutation } from './mutationRules';
+import { hasNoEffect } from './recordRules';
 
 const FIRST_ORDER_NUMBER = 1001;
 
 /** Stores `workOrder` under a new version. */
 export function putWorkOrder(data, workOrder) {
+  const { id, assigneeId } =
+    findById(data.workOrders, workOrder.id) ?? workOrder;
+  if (assigneeId !== workOrder.assigneeId) {
+    data.formerAssignments.push({ id, assigneeId });
+  }
   const others = data.workOrders.filter(other => other.id !== workOrder.id);
   const code = workOrder.code ?? `WO-${FIRST_ORDER_NUMBER + others.length}`;
   data.workOrders = [...others, { ...workOrder, code, version: generateId() }];
@@ -30,23 +37,60 @@ export function buildServerFields({ data, user, workOrder, mutation }) {
   });
 }
 
-function applyMutation({ data, user, mutation }) {
-  const workOrder = findById(data.workOrders, mutation.workOrderId);
-  if (
-    mutation.workOrderId &&
-    !workOrder &&
-    mutation.type !== 'workOrder.create'
-  ) {
-    throw new HttpError(404, 'not_found');
+/** A time from a clock that is ahead would block every later edit. */
+function limitEditTimes({ type, payload }) {
+  if (!type.endsWith('.update')) {
+    return payload;
   }
-  checkMutation({ data, user, workOrder, mutation });
+  const now = new Date().toISOString();
+  return Object.fromEntries(
+    Object.entries(payload).map(([name, edit]) => [
+      name,
+      Date.parse(edit.editedAt) > Date.now()
+        ? { ...edit, editedAt: now }
+        : edit,
+    ]),
+  );
+}
 
-  const localFields = buildServerFields({ data, user, workOrder, mutation });
-  const mutations = [{ ...mutation, localFields }];
+export function isBranchMutation({ type, workOrderId }) {
+  return !workOrderId || type === 'workOrder.create';
+}
+
+function applyMutation({ data, user, mutation }) {
+  const workOrder = isBranchMutation(mutation)
+    ? findById(data.workOrders, mutation.workOrderId)
+    : getKnownWorkOrder({ data, user }, mutation.workOrderId);
+  const context = { data, user, workOrder, mutation };
+  checkMutation(context);
+  if (hasNoEffect(context)) {
+    return;
+  }
+  if (mutation.type.endsWith('.delete')) {
+    data.tombstoneIds.push(mutation.recordId);
+  }
+
+  const localFields = buildServerFields(context);
+  const mutations = [
+    { ...mutation, payload: limitEditTimes(mutation), localFields },
+  ];
   if (mutation.workOrderId) {
     putWorkOrder(data, buildWorkOrderView(workOrder, mutations));
   } else {
     Object.assign(data, buildReferenceDataView(data, mutations));
+  }
+}
+
+/** Returns the MutationResult that the success or the HttpError of `task` gives. */
+export function captureResult({ mutationId }, task) {
+  try {
+    task();
+    return { mutationId, statusCode: 200, error: null };
+  } catch (error) {
+    if (!(error instanceof HttpError)) {
+      throw error;
+    }
+    return { mutationId, statusCode: error.status, error: error.body };
   }
 }
 
@@ -60,15 +104,9 @@ export function executeMutation({ data, user, mutation }) {
     return loggedEntry.result;
   }
 
-  let result = { mutationId, statusCode: 200, error: null };
-  try {
-    applyMutation({ data, user, mutation });
-  } catch (error) {
-    if (!(error instanceof HttpError)) {
-      throw error;
-    }
-    result = { mutationId, statusCode: error.status, error: error.body };
-  }
+  const result = captureResult(mutation, () =>
+    applyMutation({ data, user, mutation }),
+  );
   data.mutationLog.push({ ...mutation, userId: user.id, result });
   return result;
 }

@@ -72,8 +72,10 @@ test('gives the server the caption of a photo whose work order was reassigned', 
 });
 
 test('downloads a file once when it is requested twice at the same time', async () => {
-  const { id } = buildPhoto();
+  const photos = [buildPhoto()];
+  const [{ id }] = photos;
   const { session, services } = await openTestSession({
+    workOrders: [buildWorkOrder({ status: 'completed', photos })],
     photoFiles: { [id]: new Blob(['jpeg']) },
   });
   const downloadFile = jest.spyOn(services.files, 'downloadFile');

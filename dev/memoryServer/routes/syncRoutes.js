@@ -1,13 +1,17 @@
 import { isWorkOrderOpen } from '../../../src/core/workOrders';
-import { executeMutation } from '../mutations';
+import { computeUuidV5 } from '../../../src/utils/uuidV5';
+import { captureResult, executeMutation, isBranchMutation } from '../mutations';
+import { checkPushEntry } from '../validation';
+import { listVisibleLicenses } from './referenceRoutes';
 
 const PULL_PAGE_SIZE = 50;
 
 function buildReferenceData(data, user) {
   const { branch, treatmentTypes, treatmentProfiles, devices, products } = data;
-  const isVisible = userId => user.role === 'coordinator' || userId === user.id;
-  const users = data.users.filter(other => isVisible(other.id));
-  const licenses = data.licenses.filter(license => isVisible(license.holderId));
+  const users = data.users.filter(
+    other => user.role === 'coordinator' || other.id === user.id,
+  );
+  const licenses = listVisibleLicenses(data, user);
   return {
     branch,
     users,
@@ -38,7 +42,10 @@ function pullChanges({ data, user, body }) {
     ...requestedWorkOrderIds,
   ]);
   const referenceData = buildReferenceData(data, user);
-  const referenceDataHash = JSON.stringify(referenceData);
+  const referenceDataHash = computeUuidV5(
+    data.branch.id,
+    JSON.stringify(referenceData),
+  );
   const changedOrders = workOrders.filter(
     ({ id, version }) => knownVersions[id] !== version,
   );
@@ -56,12 +63,24 @@ function pullChanges({ data, user, body }) {
   };
 }
 
+function pushMutations({ data, user, body: { mutations } }) {
+  const results = new Map();
+  // A work order's entries can reference what the branch mutations create.
+  for (const mutation of [
+    ...mutations.filter(isBranchMutation),
+    ...mutations.filter(other => !isBranchMutation(other)),
+  ]) {
+    const validation = captureResult(mutation, () => checkPushEntry(mutation));
+    results.set(
+      mutation,
+      validation.error ? validation : executeMutation({ data, user, mutation }),
+    );
+  }
+  return { results: mutations.map(mutation => results.get(mutation)) };
+}
+
 export const syncRoutes = {
   'GET /health': () => ({ status: 'ok' }),
   'POST /sync/pull': pullChanges,
-  'POST /sync/push': ({ data, user, body }) => ({
-    results: body.mutations.map(mutation =>
-      executeMutation({ data, user, mutation }),
-    ),
-  }),
+  'POST /sync/push': pushMutations,
 };

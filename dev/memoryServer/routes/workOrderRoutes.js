@@ -2,7 +2,7 @@ import {
   matchesOrderQuery,
   sortBySchedule,
 } from '../../../src/core/workOrderQuery';
-import { requireCoordinator } from '../access';
+import { getVisibleWorkOrder, requireCoordinator } from '../access';
 import { listAttentionOrders } from '../attention';
 import { buildPage } from '../pagination';
 
@@ -26,4 +26,8 @@ function listWorkOrders({ data, user, query }) {
   return buildPage(sortBySchedule(workOrders, filters.direction), query);
 }
 
-export const workOrderRoutes = { 'GET /work-orders': listWorkOrders };
+export const workOrderRoutes = {
+  'GET /work-orders': listWorkOrders,
+  'GET /work-orders/{work_order_id}': context =>
+    getVisibleWorkOrder(context, context.params.work_order_id),
+};
