@@ -20,6 +20,9 @@ MAX_HUMIDITY_PCT = 100
 MIN_PLAN_SIDE_M = 1
 MAX_PLAN_SIDE_M = 2000
 MAX_PEST_LEVEL = 4
+MAX_DURATION_MIN = 60 * 24 * 60
+MIN_RETENTION_YEARS = 1
+MAX_RETENTION_YEARS = 30
 
 # With the text lengths above, these keep the largest snapshot under the phone's limit of 2 MB.
 MAX_PHOTO_COUNT = 30

@@ -5,11 +5,9 @@ from zoneinfo import available_timezones
 
 from pydantic import AfterValidator, Field
 
+from app.limits import MAX_RETENTION_YEARS, MIN_RETENTION_YEARS
 from app.mutations.patches import FieldEdit, Patch
 from app.schemas import ApiModel, Email, Name, RequestModel
-
-MIN_RETENTION_YEARS = 1
-MAX_RETENTION_YEARS = 30
 
 # "Factory" and "localtime" are zoneinfo files that the phone's Intl does not accept.
 TIME_ZONE_NAMES = {name.lower(): name for name in available_timezones() - {"Factory", "localtime"}}

@@ -4,12 +4,11 @@ from uuid import UUID
 from pydantic import Field
 
 from app.branches.schemas import SetupRecordCreate
+from app.limits import MAX_DURATION_MIN
 from app.models import DeviceType
 from app.mutations.patches import FieldEdit, Patch, PatchableSchema
 from app.readings.schemas import MeasuredValue, Quantity, Unit
 from app.schemas import Name, RequestModel
-
-MAX_DURATION_MIN = 60 * 24 * 60
 
 DurationMin = Annotated[int, Field(strict=True, ge=1, le=MAX_DURATION_MIN)]
 DeviceTypes = Annotated[list[DeviceType], Field(max_length=len(DeviceType))]
