@@ -22,19 +22,20 @@ const calendarDateFormatters = new Map();
 
 const RELATIVE_DAY_NAMES = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
+/** An older phone lacks newer names, such as Europe/Kyiv, and then uses its own time zone. */
+function createCalendarDateFormatter(timeZone) {
+  const options = { year: 'numeric', month: '2-digit', day: '2-digit' };
+  try {
+    return new Intl.DateTimeFormat('en-US', { ...options, timeZone });
+  } catch {
+    return new Intl.DateTimeFormat('en-US', options);
+  }
+}
+
 /** Returns the date of `instant` in `timeZone`, as YYYY-MM-DD. */
 export function getCalendarDate(instant, timeZone) {
   if (!calendarDateFormatters.has(timeZone)) {
-    const options = {
-      timeZone,
-      year: 'numeric',
-      month: '2-digit',
-      day: '2-digit',
-    };
-    calendarDateFormatters.set(
-      timeZone,
-      new Intl.DateTimeFormat('en-US', options),
-    );
+    calendarDateFormatters.set(timeZone, createCalendarDateFormatter(timeZone));
   }
   const text = calendarDateFormatters.get(timeZone).format(new Date(instant));
   const [month, day, year] = text.split('/');

@@ -4,24 +4,20 @@ import FormDecimalField from '../../controls/FormDecimalField';
 import FormField from '../../controls/FormField';
 import FormTextField from '../../controls/FormTextField';
 import { formatDecimalField, parseDecimalField } from '../../core/decimalRules';
-import { MAX_NAME_LENGTH } from '../../core/limits';
+import {
+  MAX_NAME_LENGTH,
+  MAX_RETENTION_YEARS,
+  MIN_RETENTION_YEARS,
+} from '../../core/limits';
 import { buildTextRules } from '../../core/textRules';
 import useReferenceData from '../../hooks/useReferenceData';
 import useSetupForm from '../../hooks/useSetupForm';
 import TimeZoneField from './controls/TimeZoneField';
-import { isTimeZoneSupported } from './timeZones';
 
-const MIN_RETENTION_YEARS = 1;
-const MAX_RETENTION_YEARS = 30;
 const NAME_RULES = buildTextRules({
   maxLength: MAX_NAME_LENGTH,
   requiredMessage: 'Enter the name of the branch.',
 });
-const TIME_ZONE_RULES = {
-  validate: timeZone =>
-    isTimeZoneSupported(timeZone) ||
-    'This phone does not know this time zone. Choose another city with the same time.',
-};
 
 function parseValues({ name, timeZone, retentionYears }) {
   return {
@@ -66,7 +62,6 @@ const BranchFormScreen = () => {
         component={TimeZoneField}
         control={control}
         name="timeZone"
-        rules={TIME_ZONE_RULES}
         label="Time zone"
         hint="Decides when a license expires and an order is overdue."
       />

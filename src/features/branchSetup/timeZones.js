@@ -1,4 +1,3 @@
-import { getCalendarDate } from '../../utils/dates';
 import { containsAllWords } from '../../utils/search';
 
 /** Returns "New York, America" for America/New_York. */
@@ -13,14 +12,4 @@ export function searchTimeZones(timeZones, searchText) {
 
 export function getPhoneTimeZone() {
   return new Intl.DateTimeFormat().resolvedOptions().timeZone;
-}
-
-/** The server's time zone database can be newer than the phone's. */
-export function isTimeZoneSupported(timeZone) {
-  try {
-    getCalendarDate(Date.now(), timeZone);
-    return true;
-  } catch {
-    return false;
-  }
 }
