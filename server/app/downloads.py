@@ -1,7 +1,3 @@
 def build_download_headers(file_name: str) -> dict[str, str]:
     """Return the headers of a file download. `file_name` must not contain user text."""
-    return {
-        "Content-Disposition": f'attachment; filename="{file_name}"',
-        # The phone's HTTP cache would keep the file after sign-out.
-        "Cache-Control": "no-store",
-    }
+    return {"Content-Disposition": f'attachment; filename="{file_name}"'}

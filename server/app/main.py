@@ -11,6 +11,7 @@ from uvicorn.config import STARTUP_FAILURE
 from app.adapters.job_queue import CeleryJobQueue
 from app.adapters.media_storage import DiskMediaStorage
 from app.body_limit import BodyLimitMiddleware
+from app.cache_control import NoStoreMiddleware
 from app.context import Services
 from app.database import create_database_engine, create_session_factory
 from app.error_handlers import register_error_handlers
@@ -46,6 +47,7 @@ def create_api() -> FastAPI:
         responses={"default": {"model": ErrorBody, "description": "Error"}},
     )
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)
     register_error_handlers(app)
     for router in ROUTERS:

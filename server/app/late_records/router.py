@@ -8,7 +8,7 @@ from app.history.schemas import HistoryEntry
 from app.late_records import queries, service
 from app.late_records.schemas import LateRecordSelection, ReplayResult
 from app.pagination import PageQuery
-from app.photos.router import JpegResponse, build_jpeg_response
+from app.photos.router import JpegResponse
 from app.photos.service import get_thumbnail_key
 from app.schemas import Page
 
@@ -49,7 +49,7 @@ async def get_late_photo_content(
 ) -> Response:
     """`record_id` is the id of the listed entry, not of its photo."""
     photo = await queries.get_late_photo(context, work_order_id=work_order_id, entry_id=record_id)
-    return build_jpeg_response(await services.media_storage.read_file(photo.storage_key))
+    return JpegResponse(await services.media_storage.read_file(photo.storage_key))
 
 
 @router.get("/{record_id}/thumbnail", response_class=JpegResponse)
@@ -58,4 +58,4 @@ async def get_late_photo_thumbnail(
 ) -> Response:
     photo = await queries.get_late_photo(context, work_order_id=work_order_id, entry_id=record_id)
     thumbnail_key = get_thumbnail_key(photo.storage_key)
-    return build_jpeg_response(await services.media_storage.read_file(thumbnail_key))
+    return JpegResponse(await services.media_storage.read_file(thumbnail_key))

@@ -17,11 +17,6 @@ class JpegResponse(Response):
     media_type = "image/jpeg"
 
 
-def build_jpeg_response(content: bytes) -> JpegResponse:
-    # The phone's HTTP cache would keep the image after sign-out.
-    return JpegResponse(content, headers={"Cache-Control": "no-store"})
-
-
 async def resolve_work_order_id(
     record_id: UUID,
     context: UserContext,
@@ -76,7 +71,7 @@ async def get_photo_content(
     record_id: UUID, context: UserContext, services: AppServices
 ) -> Response:
     photo = await service.get_visible_photo(context, photo_id=record_id)
-    return build_jpeg_response(await services.media_storage.read_file(photo.storage_key))
+    return JpegResponse(await services.media_storage.read_file(photo.storage_key))
 
 
 @router.get("/{record_id}/thumbnail", response_class=JpegResponse)
@@ -85,4 +80,4 @@ async def get_photo_thumbnail(
 ) -> Response:
     photo = await service.get_visible_photo(context, photo_id=record_id)
     thumbnail_key = service.get_thumbnail_key(photo.storage_key)
-    return build_jpeg_response(await services.media_storage.read_file(thumbnail_key))
+    return JpegResponse(await services.media_storage.read_file(thumbnail_key))
