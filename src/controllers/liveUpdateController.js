@@ -2,6 +2,8 @@ import { calculateBackoffMs } from '../core/backoff';
 
 const UNAUTHORIZED_CLOSE_CODE = 4401;
 export const READY_TIMEOUT_MS = 10000;
+// The server sends a heartbeat every 20 seconds.
+export const IDLE_TIMEOUT_MS = 45000;
 
 /** Keeps a websocket open while the app is in front, and syncs when the server reports a change. */
 export function createLiveUpdateController({ services, token, sync }) {
@@ -40,10 +42,13 @@ export function createLiveUpdateController({ services, token, sync }) {
   }
 
   /** "ready" needs a sync as much as "changed" does: changes before it were not reported. */
-  function handleMessage() {
+  function handleMessage({ data }) {
     clearTimeout(timer);
+    timer = setTimeout(scheduleReconnection, IDLE_TIMEOUT_MS);
     failureCount = 0;
-    sync.requestSync();
+    if (JSON.parse(data).type !== 'heartbeat') {
+      sync.requestSync();
+    }
   }
 
   function handleClose({ code }) {

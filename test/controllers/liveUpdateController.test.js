@@ -2,10 +2,13 @@ import { createFakeServices } from '../../dev/fakes/fakeServices';
 import { createSimulator } from '../../dev/simulator/simulator';
 import {
   createLiveUpdateController,
+  IDLE_TIMEOUT_MS,
   READY_TIMEOUT_MS,
 } from '../../src/controllers/liveUpdateController';
 
 const FIRST_BACKOFF_MS = 1000;
+const READY = { data: '{"type":"ready"}' };
+const HEARTBEAT = { data: '{"type":"heartbeat"}' };
 
 async function startController() {
   const sockets = [];
@@ -83,13 +86,32 @@ test('reconnects when "ready" does not arrive', async () => {
   expect(sockets).toHaveLength(2);
 });
 
-test('keeps a socket that is ready', async () => {
-  const { sockets } = await startController();
+test('does not sync on a heartbeat', async () => {
+  const { sockets, sync } = await startController();
 
-  sockets[0].onmessage({ data: '{"type":"ready"}' });
-  jest.runOnlyPendingTimers();
+  sockets[0].onmessage(HEARTBEAT);
+
+  expect(sync.requestSync).not.toHaveBeenCalled();
+});
+
+test('keeps a socket that gets heartbeats', async () => {
+  const { sockets } = await startController();
+  sockets[0].onmessage(READY);
+  jest.advanceTimersByTime(IDLE_TIMEOUT_MS - 1);
+
+  sockets[0].onmessage(HEARTBEAT);
+  jest.advanceTimersByTime(IDLE_TIMEOUT_MS - 1);
 
   expect(sockets[0].close).not.toHaveBeenCalled();
+});
+
+test('reconnects when the heartbeats stop', async () => {
+  const { sockets } = await startController();
+  sockets[0].onmessage(READY);
+
+  jest.advanceTimersByTime(IDLE_TIMEOUT_MS + FIRST_BACKOFF_MS);
+
+  expect(sockets).toHaveLength(2);
 });
 
 test('syncs instead of reconnecting after close code 4401', async () => {

@@ -1,4 +1,4 @@
-"""WS /updates. The client sends {"token"}; the server sends {"type": "ready" | "changed"}."""
+"""WS /updates. The client sends {"token"}, and gets {"type": "ready" | "changed" | "heartbeat"}."""
 
 import asyncio
 from contextlib import suppress
@@ -6,13 +6,15 @@ from contextlib import suppress
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect
 from pydantic import BaseModel, ValidationError
 
-from app.auth.sessions import authenticate_token, decode_token
+from app.auth.sessions import authenticate_token
 from app.context import Caller, Services
 from app.dependencies import AppServices, SecretKey
 from app.errors import UnauthorizedError
 from app.updates.subscriptions import SubscriptionRegistry
 
 TOKEN_TIMEOUT_SECONDS = 5
+# JavaScript cannot see protocol pings, so only a message shows the app that its socket is alive.
+HEARTBEAT_INTERVAL_SECONDS = 20
 UNAUTHORIZED_CLOSE_CODE = 4401
 # Distinct from 4401: a slow network must make the client reconnect, not sign in again.
 TIMEOUT_CLOSE_CODE = 4408
@@ -50,6 +52,15 @@ async def receive_token(websocket: WebSocket) -> str:
         raise UnauthorizedError("The first message has no token") from error
 
 
+async def wait_for_signal(event: asyncio.Event) -> bool:
+    """Return whether `event` was set before the next heartbeat became due, and clear it."""
+    with suppress(TimeoutError):
+        await asyncio.wait_for(event.wait(), HEARTBEAT_INTERVAL_SECONDS)
+    is_signaled = event.is_set()
+    event.clear()
+    return is_signaled
+
+
 class UpdateStream:
     def __init__(
         self, websocket: WebSocket, services: Services, token: str, secret_key: str
@@ -58,7 +69,6 @@ class UpdateStream:
         self.services = services
         self.token = token
         self.secret_key = secret_key
-        self.expires_at = decode_token(token, secret_key).exp
         self.is_connected = True
 
     async def send_updates(self) -> None:
@@ -69,8 +79,8 @@ class UpdateStream:
             try:
                 await self.send_message("ready")
                 while True:
-                    await self.wait_for_signal(event)
-                    await self.send_message("changed")
+                    is_signaled = await wait_for_signal(event)
+                    await self.send_message("changed" if is_signaled else "heartbeat")
             finally:
                 disconnect_task.cancel()
 
@@ -88,14 +98,6 @@ class UpdateStream:
             return await authenticate_token(
                 session, token=self.token, secret_key=self.secret_key, now=self.services.get_time()
             )
-
-    async def wait_for_signal(self, event: asyncio.Event) -> None:
-        remaining_lifetime = self.expires_at - self.services.get_time()
-        try:
-            await asyncio.wait_for(event.wait(), remaining_lifetime.total_seconds())
-        except TimeoutError as error:
-            raise UnauthorizedError(f"The token expired at {self.expires_at}") from error
-        event.clear()
 
     async def detect_disconnect(self, event: asyncio.Event) -> None:
         while self.is_connected:
