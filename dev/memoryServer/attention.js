@@ -30,6 +30,7 @@ export const ATTENTION_RULES = {
     isWorkOrderOpen(workOrder) && Boolean(workOrder.problemReportedAt),
   overdue: (workOrder, data) =>
     isWorkOrderOpen(workOrder) &&
+    !workOrder.underGasSince &&
     getBranchDate(data, workOrder.scheduledAt) < getBranchDate(data),
   expired_license: (workOrder, data) =>
     isWorkOrderOpen(workOrder) && isLicenseExpiredAt(workOrder, data),
@@ -37,6 +38,9 @@ export const ATTENTION_RULES = {
     isWorkOrderOpen(workOrder) && isAssignmentInvalid(workOrder, data),
   unreviewed: workOrder =>
     Boolean(workOrder.completedAt) && !workOrder.reviewedAt,
+  completed_today: ({ completedAt }, data) =>
+    Boolean(completedAt) &&
+    getBranchDate(data, completedAt) === getBranchDate(data),
 };
 
 export function listAttentionOrders(data, kind) {

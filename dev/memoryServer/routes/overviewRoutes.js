@@ -9,6 +9,7 @@ import { restrictToCoordinators } from '../access';
 import { ATTENTION_RULES, listAttentionOrders } from '../attention';
 import { serializeRequest } from './deletionRequestRoutes';
 
+const COMPLETED_KINDS = ['unreviewed', 'completed_today'];
 const EXAMPLE_COUNT = 3;
 const MAX_SUGGESTION_COUNT = 8;
 
@@ -21,21 +22,21 @@ function getOverview({ data }) {
   const today = getCalendarDate(Date.now(), branch.timeZone);
   const countStatus = status =>
     workOrders.filter(workOrder => workOrder.status === status).length;
-  const isCompletedToday = ({ completedAt }) =>
-    completedAt && getCalendarDate(completedAt, branch.timeZone) === today;
 
   return {
     counts: {
       pending: countStatus('pending'),
       inProgress: countStatus('in_progress'),
-      completedToday: workOrders.filter(isCompletedToday).length,
+      completedToday: listAttentionOrders(data, 'completed_today').length,
     },
     attention: Object.keys(ATTENTION_RULES)
       .map(kind => ({
         kind,
         ...summarizeRecords(sortBySchedule(listAttentionOrders(data, kind))),
       }))
-      .filter(({ kind, count }) => kind !== 'unreviewed' && count > 0),
+      .filter(
+        ({ kind, count }) => !COMPLETED_KINDS.includes(kind) && count > 0,
+      ),
     expiringLicenses: summarizeRecords(
       licenses.filter(
         license =>

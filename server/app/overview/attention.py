@@ -39,7 +39,7 @@ def get_start_of_today(context: RequestContext) -> datetime:
 
 
 def build_attention_condition(context: RequestContext, kind: AttentionKind) -> ColumnElement[bool]:
-    """Each condition is served by a partial index, so its cost is independent of history."""
+    """Each condition is served by an index, so its cost is independent of history."""
     match kind:
         case AttentionKind.UNDER_GAS:
             return WorkOrder.under_gas_since.is_not(None)
@@ -47,7 +47,9 @@ def build_attention_condition(context: RequestContext, kind: AttentionKind) -> C
             is_gas_record = build_fumigant_condition(context) | build_high_reading_condition()
             return build_late_record_condition(context, is_gas_record)
         case AttentionKind.OVERDUE:
-            return IS_OPEN & (WorkOrder.scheduled_at < get_start_of_today(context))
+            is_past = WorkOrder.scheduled_at < get_start_of_today(context)
+            # A fumigation is meant to stay under gas for days.
+            return IS_OPEN & is_past & WorkOrder.under_gas_since.is_(None)
         case AttentionKind.PROBLEM_REPORTED:
             return IS_OPEN & WorkOrder.problem_reported_at.is_not(None)
         case AttentionKind.LATE_RECORDS:
@@ -58,6 +60,8 @@ def build_attention_condition(context: RequestContext, kind: AttentionKind) -> C
             return IS_OPEN & build_invalid_assignment_condition(context)
         case AttentionKind.UNREVIEWED:
             return WorkOrder.completed_at.is_not(None) & WorkOrder.reviewed_at.is_(None)
+        case AttentionKind.COMPLETED_TODAY:
+            return WorkOrder.completed_at >= get_start_of_today(context)
         case _:
             assert_never(kind)
 

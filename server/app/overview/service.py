@@ -20,9 +20,9 @@ from app.models import (
     WorkOrderStatus,
 )
 from app.overview import schemas
-from app.overview.attention import build_attention_condition, get_start_of_today
+from app.overview.attention import build_attention_condition
 from app.overview.schemas import MAX_COUNT, Summary
-from app.work_orders.schemas import AttentionKind
+from app.work_orders.schemas import COMPLETED_KINDS, AttentionKind
 from app.work_orders.schemas import WorkOrder as WorkOrderSchema
 from app.work_orders.snapshots import begin_consistent_read
 from app.work_orders.visibility import build_visible_condition, select_visible_work_orders
@@ -34,7 +34,7 @@ EXAMPLE_COUNT = 3
 
 async def get_overview(context: RequestContext) -> schemas.Overview:
     await begin_consistent_read(context.session)
-    kinds = [kind for kind in AttentionKind if kind != AttentionKind.UNREVIEWED]
+    kinds = [kind for kind in AttentionKind if kind not in COMPLETED_KINDS]
     summaries = [await summarize_attention(context, kind) for kind in kinds]
     return schemas.Overview(
         counts=await count_statuses(context),
@@ -66,7 +66,7 @@ async def count_statuses(context: RequestContext) -> schemas.StatusCounts:
         select(
             select_count(WorkOrder.status == WorkOrderStatus.PENDING),
             select_count(WorkOrder.status == WorkOrderStatus.IN_PROGRESS),
-            select_count(WorkOrder.completed_at >= get_start_of_today(context)),
+            select_count(build_attention_condition(context, AttentionKind.COMPLETED_TODAY)),
         )
     )
     pending, in_progress, completed_today = result.one()

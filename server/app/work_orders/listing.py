@@ -2,7 +2,7 @@ from app.context import RequestContext, require_coordinator
 from app.models import WorkOrder
 from app.overview.attention import build_attention_condition
 from app.pagination import RowPage, fetch_page
-from app.work_orders.schemas import AttentionKind, WorkOrderQuery
+from app.work_orders.schemas import COMPLETED_KINDS, WorkOrderQuery
 from app.work_orders.search import build_search_condition
 from app.work_orders.visibility import select_visible_work_orders
 
@@ -24,11 +24,11 @@ async def list_work_orders(context: RequestContext, *, query: WorkOrderQuery) ->
         statement = statement.where(WorkOrder.scheduled_at >= query.scheduled_from)
     if query.scheduled_to:
         statement = statement.where(WorkOrder.scheduled_at < query.scheduled_to)
-    is_review_list = query.attention == AttentionKind.UNREVIEWED
+    is_completed_list = query.attention in COMPLETED_KINDS
     return await fetch_page(
         context.session,
         statement,
-        sort_column=WorkOrder.completed_at if is_review_list else WorkOrder.scheduled_at,
+        sort_column=WorkOrder.completed_at if is_completed_list else WorkOrder.scheduled_at,
         query=query,
         is_descending=query.direction == "descending",
     )

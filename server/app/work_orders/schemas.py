@@ -111,11 +111,16 @@ class AttentionKind(StrEnum):
     EXPIRED_LICENSE = "expired_license"
     INVALID_ASSIGNMENT = "invalid_assignment"
     UNREVIEWED = "unreviewed"
+    COMPLETED_TODAY = "completed_today"
+
+
+COMPLETED_KINDS = (AttentionKind.UNREVIEWED, AttentionKind.COMPLETED_TODAY)
 
 
 class WorkOrderQuery(PageQuery):
     attention: AttentionKind | None = Field(
-        default=None, description="For coordinators. unreviewed is sorted by completedAt."
+        default=None,
+        description="For coordinators. unreviewed and completed_today are sorted by completedAt.",
     )
     license_id: UUID | None = None
     assignee_id: UUID | None = None

@@ -1,6 +1,6 @@
 import pytest
 
-from app.work_orders.schemas import AttentionKind
+from app.work_orders.schemas import COMPLETED_KINDS, AttentionKind
 from test.support.builders import build_patch
 
 
@@ -11,7 +11,7 @@ def list_kinds(coordinator_client):
     async def list_kinds():
         overview = await coordinator_client.get_json("/overview")
         examples = {summary["kind"]: summary["examples"] for summary in overview["attention"]}
-        for kind in set(AttentionKind) - {AttentionKind.UNREVIEWED}:
+        for kind in set(AttentionKind) - set(COMPLETED_KINDS):
             page = await coordinator_client.get_json("/work-orders", attention=kind)
             assert page["items"] == examples.get(kind, [])
         return list(examples)
@@ -84,6 +84,13 @@ async def test_completed_work_order_is_never_overdue(list_kinds, clock):
     clock.advance_time(days=2)
 
     assert await list_kinds() == []
+
+
+@pytest.mark.usefixtures("application_id")
+async def test_work_order_under_gas_is_not_overdue(list_kinds, clock):
+    clock.advance_time(days=3)
+
+    assert await list_kinds() == ["under_gas"]
 
 
 async def test_reported_problem_needs_attention(list_kinds, technician_client, work_order):

@@ -20,6 +20,19 @@ async def test_completed_today_restarts_at_the_branch_midnight(coordinator_clien
     assert overview["counts"]["completedToday"] == 0
 
 
+@pytest.mark.usefixtures("completed_work_order")
+async def test_completed_today_list_omits_earlier_days(
+    coordinator_client, create_work_order, complete_work_order, clock
+):
+    clock.advance_time(days=1)
+    work_order = await create_work_order()
+    await complete_work_order(work_order)
+
+    page = await coordinator_client.get_json("/work-orders", attention="completed_today")
+
+    assert [item["id"] for item in page["items"]] == [work_order["id"]]
+
+
 async def test_review_count_is_capped(
     coordinator_client, create_work_order, complete_work_order, monkeypatch
 ):

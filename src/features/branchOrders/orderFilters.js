@@ -30,6 +30,7 @@ const STATUS_CATEGORIES = {
 /** By the API's AttentionKind. */
 const ATTENTION_CATEGORIES = {
   unreviewed: { label: 'To review', isDescending: true },
+  completed_today: { label: 'Done today', isDescending: true },
   overdue: { label: 'Overdue' },
   under_gas: { label: 'Under gas' },
   possibly_under_gas: { label: 'May be under gas' },

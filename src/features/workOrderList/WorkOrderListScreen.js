@@ -56,11 +56,13 @@ const WorkOrderListScreen = ({ navigation, route }) => {
     setStatusFilter(null);
   };
 
-  const renderRow = ({ item: { title, workOrder, isOverdue } }) =>
+  const renderRow = ({
+    item: { title, workOrder, isOverdue, isFromEarlierDay },
+  }) =>
     workOrder ? (
       <WorkOrderRow
         workOrder={workOrder}
-        isOverdue={isOverdue}
+        isFromEarlierDay={isFromEarlierDay}
         onOpen={handleOpen}
       />
     ) : (

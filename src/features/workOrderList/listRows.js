@@ -6,6 +6,7 @@ import {
   formatWeekday,
 } from '../../utils/dates';
 
+const OVERDUE_TITLE = 'Overdue';
 const EXACT_MATCH_OPTIONS = {
   keys: ['code', 'clientName'],
   threshold: 0,
@@ -37,21 +38,32 @@ export function searchWorkOrders(workOrders, searchText) {
     : findMatches(FUZZY_MATCH_OPTIONS);
 }
 
-/** Returns a title row per day, each followed by its work orders. Earlier days are one group. */
+function getGroupTitle({ scheduledAt, underGasSince }, nowMs) {
+  if (countDaysBetween(nowMs, scheduledAt) >= 0) {
+    return formatRelativeDay(scheduledAt, nowMs, formatWeekday);
+  }
+  // A fumigation is meant to stay under gas for days.
+  return underGasSince ? 'Ongoing' : OVERDUE_TITLE;
+}
+
+/** Returns a title row per group, the overdue one first, each followed by its work orders. */
 export function buildListRows(workOrders, nowMs) {
-  const isOverdue = workOrder =>
-    countDaysBetween(nowMs, workOrder.scheduledAt) < 0;
   const groups = groupByKey(workOrders, workOrder =>
-    isOverdue(workOrder)
-      ? 'Overdue'
-      : formatRelativeDay(workOrder.scheduledAt, nowMs, formatWeekday),
+    getGroupTitle(workOrder, nowMs),
   );
-  return [...groups].flatMap(([title, group]) => [
-    { key: title, title, isOverdue: isOverdue(group[0]) },
-    ...group.map(workOrder => ({
-      key: workOrder.id,
-      workOrder,
-      isOverdue: isOverdue(workOrder),
-    })),
-  ]);
+  return [...groups]
+    .map(([title, group]) => ({
+      title,
+      group,
+      isOverdue: title === OVERDUE_TITLE,
+    }))
+    .sort((a, b) => b.isOverdue - a.isOverdue)
+    .flatMap(({ title, group, isOverdue }) => [
+      { key: title, title, isOverdue },
+      ...group.map(workOrder => ({
+        key: workOrder.id,
+        workOrder,
+        isFromEarlierDay: countDaysBetween(nowMs, workOrder.scheduledAt) < 0,
+      })),
+    ]);
 }

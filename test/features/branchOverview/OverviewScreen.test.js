@@ -62,3 +62,21 @@ test('opens a completed order from the review list', async () => {
 
   expect(await screen.findByRole('tab', { name: 'Info' })).toBeOnTheScreen();
 });
+
+test('"Done today" lists only the orders that it counts', async () => {
+  await renderBranch('Overview', {
+    workOrders: [
+      buildWorkOrder({ status: 'completed', completedAt: NOW }),
+      buildWorkOrder({
+        clientName: 'Earlier client',
+        status: 'completed',
+        completedAt: '2027-01-05T09:00:00Z',
+      }),
+    ],
+  });
+
+  await pressButton(/Done today/);
+
+  expect(await screen.findByText('Test client')).toBeOnTheScreen();
+  expect(screen.queryByText('Earlier client')).not.toBeOnTheScreen();
+});

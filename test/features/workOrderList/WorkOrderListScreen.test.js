@@ -1,5 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { buildLicense, buildWorkOrder, LICENSE } from '../../support/factories';
+import {
+  BRANCH,
+  buildLicense,
+  buildWorkOrder,
+  LICENSE,
+} from '../../support/factories';
 import {
   enterText,
   pressButton,
@@ -26,6 +31,10 @@ function listDisplayedCodes() {
   );
 }
 
+function listGroupTitles() {
+  return screen.getAllByRole('heading').map(heading => heading.props.children);
+}
+
 test('groups orders by day, with the overdue ones first', async () => {
   await renderList(
     ['2027-01-09', '2027-01-08', '2027-01-02'].map(date =>
@@ -33,11 +42,18 @@ test('groups orders by day, with the overdue ones first', async () => {
     ),
   );
 
-  const titles = screen
-    .getAllByRole('heading')
-    .map(heading => heading.props.children);
+  expect(listGroupTitles()).toEqual(['Overdue', 'Today', 'Tomorrow']);
+});
 
-  expect(titles).toEqual(['Overdue', 'Today', 'Tomorrow']);
+test('lists a site that has been under gas for days as ongoing, not as overdue', async () => {
+  const startedAt = '2027-01-04T10:00:00Z';
+
+  await renderList([
+    { ...MILL, scheduledAt: startedAt, underGasSince: startedAt },
+    { ...CAFE, scheduledAt: '2027-01-06T10:00:00Z' },
+  ]);
+
+  expect(listGroupTitles()).toEqual(['Overdue', 'Ongoing']);
 });
 
 test('leaves out the orders of another license', async () => {
@@ -97,5 +113,15 @@ test('shows a banner while offline', async () => {
 
   await setConditions({ isOffline: true });
 
-  expect(screen.getByText('Offline. Changes are saved on this phone.')).toBeOnTheScreen();
+  expect(
+    screen.getByText('Offline. Changes are saved on this phone.'),
+  ).toBeOnTheScreen();
+});
+
+test('lists the orders of a branch whose time zone the phone does not know', async () => {
+  await renderList([MILL], {
+    branch: { ...BRANCH, timeZone: 'Europe/Unknown' },
+  });
+
+  expect(listDisplayedCodes()).toEqual([MILL.code]);
 });

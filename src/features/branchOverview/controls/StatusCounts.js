@@ -8,7 +8,7 @@ import { formatNumber } from '../../../utils/numbers';
 const TILES = [
   { name: 'pending', label: 'Pending', category: 'pending' },
   { name: 'inProgress', label: 'In progress', category: 'in_progress' },
-  { name: 'completedToday', label: 'Done today', category: 'completed' },
+  { name: 'completedToday', label: 'Done today', category: 'completed_today' },
 ];
 const TEXT_PROPS = {
   color: 'onHeader',

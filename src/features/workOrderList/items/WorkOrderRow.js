@@ -4,8 +4,8 @@ import WorkOrderCard from '../../../components/WorkOrderCard';
 import IconText from '../../../controls/IconText';
 import { formatDate, formatTime } from '../../../utils/dates';
 
-const WorkOrderRow = ({ workOrder, isOverdue, onOpen }) => {
-  const timeLabel = isOverdue
+const WorkOrderRow = ({ workOrder, isFromEarlierDay, onOpen }) => {
+  const timeLabel = isFromEarlierDay
     ? formatDate(workOrder.scheduledAt)
     : formatTime(workOrder.scheduledAt);
 
