@@ -156,6 +156,13 @@ async def test_follow_up_and_branch_notes_are_not_corrections(
     assert "Corrections" not in await read_report(completed_work_order)
 
 
+@pytest.mark.parametrize("text", ["Gate code 4471", "Corrections"])
+async def test_access_notes_are_omitted(coordinator_client, completed_work_order, read_report, text):
+    await coordinator_client.patch_site_data(completed_work_order, accessNotes="Gate code 4471")
+
+    assert text not in await read_report(completed_work_order)
+
+
 async def test_trend_ends_at_the_reported_visit(create_series, read_report):
     visits = await create_series(*({"Door": {"Rat": level}} for level in (1, 3, 4)))
 

@@ -58,7 +58,6 @@ OTHER_FIELD_LABELS = {
     "treatmentTypeId": "Treatment",
     "scheduledAt": "Scheduled time",
     "exposureTarget": "Exposure target",
-    "accessNotes": "Access notes",
     "outline": "Outline",
     "backgroundPhotoId": "Background",
     "x": "Position",
@@ -82,8 +81,8 @@ def build_corrections_section(data: ReportData) -> list[Flowable]:
 
 
 def is_reported(correction: Correction) -> bool:
-    if correction.type == "workOrder.update":
-        # The branch's notes and the repeat interval are not part of the report.
+    if correction.type in ("workOrder.update", "siteData.update"):
+        # The branch's notes, the access notes and the repeat interval are not part of the report.
         return bool(describe_patch(correction.payload))
     return correction.type in TYPE_LABELS
 

@@ -1,10 +1,8 @@
-from reportlab.platypus import Flowable, Spacer
+from reportlab.platypus import Flowable
 
-from app.reports import theme
 from app.reports.blocks import build_fields, build_heading
 from app.reports.data import ReportData
 from app.reports.formatting import format_measurement, join_parts
-from app.reports.text import build_paragraph
 
 
 def build_visit_section(data: ReportData) -> list[Flowable]:
@@ -21,6 +19,7 @@ def build_visit_section(data: ReportData) -> list[Flowable]:
 
 
 def build_site_section(data: ReportData) -> list[Flowable]:
+    """Omits the access notes, which can hold gate codes: a report leaves the branch."""
     site_data = data.work_order.site_data
     flowables = build_fields(
         {
@@ -31,12 +30,6 @@ def build_site_section(data: ReportData) -> list[Flowable]:
             "Relative humidity": format_optional_measurement(site_data.humidity_pct, "%"),
         }
     )
-    if site_data.access_notes:
-        flowables += [
-            Spacer(0, theme.GAP),
-            build_paragraph("Access notes", theme.LABEL),
-            *(build_paragraph(line, theme.BODY) for line in site_data.access_notes.splitlines()),
-        ]
     return [*build_heading("Site"), *flowables] if flowables else []
 
 
