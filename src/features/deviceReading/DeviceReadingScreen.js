@@ -62,6 +62,10 @@ const DeviceReadingScreen = ({ route }) => {
     target.changeChoice({ deviceId: device.id, pointId: point.id });
     startMeasurement(device.id, mode);
   };
+  const handleType = () => {
+    target.changeChoice({ pointId: point.id });
+    setIsTyping(true);
+  };
   const handleSaved = ({ shouldAdvance }) => {
     showSuccessToast(`Saved on ${formatPointName(point)}`);
     if (shouldAdvance) {
@@ -116,7 +120,7 @@ const DeviceReadingScreen = ({ route }) => {
             variant="text"
             icon="keyboard-outline"
             label="Type a reading"
-            onPress={() => setIsTyping(true)}
+            onPress={handleType}
           />
         )}
       </ScreenScrollView>

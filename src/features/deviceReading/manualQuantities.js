@@ -1,4 +1,5 @@
 import { listGasLimits } from '../../core/clearance';
+import { getExposureTarget } from '../../core/exposure';
 import {
   getQuantityKey,
   getQuantityName,
@@ -18,13 +19,13 @@ const WIDEST_RANGE = {
 };
 
 /** Returns the options of what can be typed, starting with what the treatment depends on. */
-export function listManualQuantities(workOrder, { exposureTarget }) {
+export function listManualQuantities(workOrder, treatmentType) {
   const candidates = [
     ...listGasLimits(workOrder).map(({ gas, unit }) => ({
       quantity: gas,
       unit,
     })),
-    exposureTarget,
+    getExposureTarget(workOrder, treatmentType),
     ...workOrder.readings,
     ...Object.entries(QUANTITIES).map(([quantity, { unit }]) => ({
       quantity,

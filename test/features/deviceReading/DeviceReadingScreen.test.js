@@ -186,6 +186,22 @@ test('saves a typed reading with its instrument', async () => {
   );
 });
 
+test('a typed reading defaults to the exposure target of the work order', async () => {
+  const exposureTarget = {
+    quantity: 'CO2',
+    unit: '%',
+    threshold: 60,
+    durationMin: 30,
+  };
+  await renderDeviceReading({ exposureTarget });
+
+  await pressButton('Type a reading');
+
+  expect(
+    screen.getByRole('button', { name: /^Quantity: CO2/ }),
+  ).toBeOnTheScreen();
+});
+
 test('requires the instrument of a typed reading', async () => {
   await renderDeviceReading();
   await pressButton('Type a reading');

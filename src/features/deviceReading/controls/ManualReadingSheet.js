@@ -34,6 +34,7 @@ const ManualReadingSheet = ({
   const workOrder = useWorkOrder(workOrderId, [
     'readings',
     'productApplications',
+    'exposureTarget',
   ]);
   const treatmentType = useTreatmentType(workOrderId);
   const [options] = useState(() =>
