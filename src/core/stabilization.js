@@ -2,7 +2,7 @@ export const WINDOW_SIZE = 10;
 export const RELATIVE_TOLERANCE = 0.02;
 export const MAX_SAMPLE_GAP_MS = 2500;
 const DUPLICATE_INTERVAL_MS = 500;
-const MIN_RELATIVE_DRIFT = 0.01;
+const MIN_RELATIVE_DRIFT = 0.001;
 const MIN_DRIFT_CORRELATION = 0.7;
 const SIGNIFICANT_DIGITS = 12;
 
@@ -64,9 +64,15 @@ export function countStableValues(values) {
   return count;
 }
 
+function isMonotonic(values) {
+  const steps = values.slice(1).map((value, index) => value - values[index]);
+  return steps.every(step => step >= 0) || steps.every(step => step <= 0);
+}
+
 /**
  * Detects a ramp that is slow enough to count as stable, from the least-squares line through the
- * last WINDOW_SIZE values. The line must fit them, so that noise is not a trend.
+ * last WINDOW_SIZE values. So that noise is not a trend, they must fit the line or be monotonic: a
+ * sensor with a low resolution shows a slow ramp as a single step.
  *
  * @returns {'rising' | 'falling' | null}
  */
@@ -86,7 +92,7 @@ export function getTrend(values) {
 
   const isDrifting =
     Math.abs(drift) > MIN_RELATIVE_DRIFT * Math.abs(mean) &&
-    Math.abs(correlation) >= MIN_DRIFT_CORRELATION;
+    (Math.abs(correlation) >= MIN_DRIFT_CORRELATION || isMonotonic(lastValues));
   if (!isDrifting) {
     return null;
   }
@@ -97,6 +103,14 @@ export function listTraceValues(trace) {
   return trace.samples.map(sample => sample.value);
 }
 
+function getAgeMs(sample, nowMs) {
+  return Math.abs(nowMs - sample.receivedAtMs);
+}
+
+function isTraceCurrent(trace, nowMs) {
+  return getAgeMs(trace.samples.at(-1), nowMs) <= MAX_SAMPLE_GAP_MS;
+}
+
 /**
  * Returns `trace` with one more sample. A gap or a change of unit starts it again, and a
  * duplicated notification returns `trace` itself.
@@ -105,13 +119,13 @@ export function listTraceValues(trace) {
  * @returns {Trace}
  */
 export function appendSample(trace, { quantity, unit, value }, receivedAtMs) {
-  const getAgeMs = sample => Math.abs(receivedAtMs - sample.receivedAtMs);
   const isContinuous =
-    trace?.unit === unit && getAgeMs(trace.samples.at(-1)) <= MAX_SAMPLE_GAP_MS;
+    trace?.unit === unit && isTraceCurrent(trace, receivedAtMs);
   const samples = isContinuous ? trace.samples : [];
   const isDuplicate = samples.some(
     sample =>
-      sample.value === value && getAgeMs(sample) < DUPLICATE_INTERVAL_MS,
+      sample.value === value &&
+      getAgeMs(sample, receivedAtMs) < DUPLICATE_INTERVAL_MS,
   );
   if (isDuplicate) {
     return trace;
@@ -119,10 +133,13 @@ export function appendSample(trace, { quantity, unit, value }, receivedAtMs) {
   return { quantity, unit, samples: [...samples, { value, receivedAtMs }] };
 }
 
-/** Returns the stable mean of `trace`, or else its last value marked as unstable. */
-export function summarizeTrace(trace) {
+/**
+ * Returns the stable mean of `trace`, or else its last value marked as unstable. A quantity that has
+ * stopped arriving at `nowMs` is not stable: its sensor may be over its range.
+ */
+export function summarizeTrace(trace, nowMs) {
   const values = listTraceValues(trace);
-  const mean = getStableMean(values);
+  const mean = isTraceCurrent(trace, nowMs) ? getStableMean(values) : null;
   return {
     quantity: trace.quantity,
     unit: trace.unit,

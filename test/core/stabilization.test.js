@@ -31,6 +31,18 @@ test.each([
   ['a slow rise', buildRamp(23, 0.06), 'rising'],
   ['a slow fall', buildRamp(400, -1), 'falling'],
   ['a rise below zero', buildRamp(-20, 0.06), 'rising'],
+  ['a rise of 0.3 %', buildRamp(0.29, 0.0001), 'rising'],
+  [
+    'one sensor step at the end',
+    [...repeatValues([60.87], 9), 61.19],
+    'rising',
+  ],
+  [
+    'one sensor step at the start',
+    [61.19, ...repeatValues([60.87], 9)],
+    'falling',
+  ],
+  ['a step that reverts', [...repeatValues([60.87], 8), 61.19, 60.87], null],
   ['noise', repeatValues([11.8, 12.2], 5), null],
   ['a negligible drift', buildRamp(400, 0.01), null],
   ['zeros', repeatValues([0], 10), null],

@@ -59,9 +59,13 @@ export function createMeasurement({ deviceId, mode, getNowMs, onEnd }) {
     endMeasurement({ status: 'idle', traces: [] });
   }
 
+  function summarizeTraces() {
+    return state.traces.map(trace => summarizeTrace(trace, Date.now()));
+  }
+
   function finishMeasurement() {
     const takenAt = new Date(getNowMs()).toISOString();
-    const readings = state.traces.map(summarizeTrace).map(summary => ({
+    const readings = summarizeTraces().map(summary => ({
       ...summary,
       isUnstable: mode === 'stabilized' && summary.isUnstable,
       source: 'device',
@@ -107,9 +111,7 @@ export function createMeasurement({ deviceId, mode, getNowMs, onEnd }) {
 
     if (mode === 'instant') {
       resultTimer ??= setTimeout(finishMeasurement, INSTANT_COLLECTION_MS);
-    } else if (
-      !state.traces.map(summarizeTrace).some(summary => summary.isUnstable)
-    ) {
+    } else if (!summarizeTraces().some(summary => summary.isUnstable)) {
       finishMeasurement();
     }
   }

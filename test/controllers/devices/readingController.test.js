@@ -143,6 +143,25 @@ test('offers the last value as unstable after 180 s', async () => {
   });
 });
 
+test('a quantity that stops arriving is not stable', async () => {
+  const stableTemperaturePairs = Array.from({ length: 10 }, (_, index) => [
+    21.5,
+    10 * index,
+  ]);
+  const invalidTemperaturePairs = Array(170).fill(['invalid', 54]);
+  const { measurement } = await startMeasurement({
+    device: THERMO_HYGROMETER,
+    values: [...stableTemperaturePairs, ...invalidTemperaturePairs].flat(),
+  });
+
+  await jest.advanceTimersByTimeAsync(STABILIZATION_TIMEOUT_MS);
+
+  expect(measurement.getState().readings).toMatchObject([
+    { value: 21.5, isUnstable: true },
+    { value: 54, isUnstable: false },
+  ]);
+});
+
 test.each([
   ['a lost link', { isOutOfRange: true }, { code: 'device_disconnected' }],
   [
