@@ -13,7 +13,9 @@ import {
   MAX_CLOCK_SKEW_MS,
 } from './clearance';
 
-const GAS_RECORD_TYPES = ['productApplication.create', 'reading.create'];
+export const GAS_RECORD_TYPES = ['productApplication.create', 'reading.create'];
+export const GAS_DISMISSAL_WARNING =
+  'This can also remove the warning that the site may be under gas. Make sure that it is safe first.';
 
 // Each takes the view with the mutation's records changed, the mutation, and the view before it.
 const REDUCERS = {

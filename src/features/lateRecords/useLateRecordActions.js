@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { addLateRecords, dismissLateRecords } from '../../api/lateRecordsApi';
-import { hasGasRecord } from '../../core/gasState';
+import { GAS_DISMISSAL_WARNING, hasGasRecord } from '../../core/gasState';
 import useAction from '../../hooks/useAction';
 import useConfirmation from '../../hooks/useConfirmation';
 import useReferenceData from '../../hooks/useReferenceData';
@@ -11,8 +11,6 @@ import { showErrorToast, showSuccessToast } from '../../utils/toasts';
 
 const DISMISSAL_MESSAGE =
   'A dismissed record stays in the history, but can no longer be added to the order.';
-const GAS_WARNING =
-  'This also removes the warning that the site may be under gas. Make sure that it is safe first.';
 
 /** Adds or dismisses `entries`, which are oldest first. `errorsById` explains the refused ones. */
 const useLateRecordActions = (workOrderId, entries, refetchEntries) => {
@@ -54,7 +52,7 @@ const useLateRecordActions = (workOrderId, entries, refetchEntries) => {
     const isConfirmed = await requestConfirmation({
       title: `Dismiss ${subject}?`,
       message: hasGasRecord(entries, { workOrder, products })
-        ? `${DISMISSAL_MESSAGE} ${GAS_WARNING}`
+        ? `${DISMISSAL_MESSAGE} ${GAS_DISMISSAL_WARNING}`
         : DISMISSAL_MESSAGE,
       confirmLabel: `Dismiss ${subject}`,
       isDestructive: true,

@@ -1,10 +1,12 @@
 import { useStore } from 'react-redux';
+import { GAS_DISMISSAL_WARNING, GAS_RECORD_TYPES } from '../../core/gasState';
 import { isUnsent, isUpload } from '../../core/outboxRules';
 import useAction from '../../hooks/useAction';
 import useConfirmation from '../../hooks/useConfirmation';
 import useResendEntries from '../../hooks/useResendEntries';
 import useSession from '../../hooks/useSession';
 import { selectAllEntries } from '../../store/outboxSelectors';
+import { selectWorkOrder } from '../../store/workOrderSelectors';
 
 /** The server would reject the caption of a photo that it never got. */
 function listCaptionEntries(state, entries) {
@@ -19,6 +21,15 @@ function listCaptionEntries(state, entries) {
   );
 }
 
+function addGasWarning(message, state, entries) {
+  const hasGasRecord = entries.some(
+    ({ mutation }) =>
+      GAS_RECORD_TYPES.includes(mutation.type) &&
+      selectWorkOrder(state, mutation.workOrderId)?.hasRejectedGasRecord,
+  );
+  return hasGasRecord ? `${message} ${GAS_DISMISSAL_WARNING}` : message;
+}
+
 /** Returns the handlers that send `entries` again, and that dismiss them after `dismissDialog`. */
 const useEntryActions = (entries, dismissDialog) => {
   const { outbox } = useSession();
@@ -27,7 +38,18 @@ const useEntryActions = (entries, dismissDialog) => {
 
   const handleResend = useResendEntries(entries);
   const [handleDismiss] = useAction(async () => {
-    if (await requestConfirmation({ ...dismissDialog, isDestructive: true })) {
+    const message = addGasWarning(
+      dismissDialog.message,
+      store.getState(),
+      entries,
+    );
+    if (
+      await requestConfirmation({
+        ...dismissDialog,
+        message,
+        isDestructive: true,
+      })
+    ) {
       await outbox.dismissEntries([
         ...entries,
         ...listCaptionEntries(store.getState(), entries),

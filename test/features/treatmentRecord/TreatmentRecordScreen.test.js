@@ -98,6 +98,19 @@ describe('recording a product', () => {
     },
   );
 
+  test('warns of gas before a rejected fumigant is dismissed', async () => {
+    const { server } = await renderTreatmentRecord(workOrder);
+    await fillInProduct('3');
+    server.updateWorkOrder(workOrder.id, { status: 'cancelled' });
+    await pressButton('Save');
+    await screen.findByText('1 change did not go through.');
+    await pressButton(/See why/);
+
+    await pressButton('Dismiss');
+
+    expect(screen.getByText(/site may be under gas/)).toBeOnTheScreen();
+  });
+
   test('refuses an amount of 0', async () => {
     await renderTreatmentRecord(workOrder);
     await fillInProduct('0');
