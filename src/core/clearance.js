@@ -1,5 +1,6 @@
 // What clearance requires. test/fixtures/clearanceCases.json keeps the server's copy equal.
 import { groupByKey } from '../utils/arrays';
+import { MAX_POINT_COUNT } from './limits';
 import { isSameSymbol, normalizeSymbol } from './quantities';
 import { isRunOpen } from './treatmentRuns';
 
@@ -120,6 +121,14 @@ export function hasLockedReading(workOrder, readings) {
     Boolean(workOrder.lastAeratedAt) &&
     readings.some(reading => isAboveLimit(reading, limits))
   );
+}
+
+/**
+ * Returns how many of a work order's readings are reserved for clearance. Aeration locks the high
+ * readings, so a work order that they fill could never be cleared.
+ */
+export function countReservedReadings({ underGasSince, lastAeratedAt }) {
+  return underGasSince && !lastAeratedAt ? MAX_POINT_COUNT : 0;
 }
 
 export function isApplicationLocked({ lastAeratedAt }, { product, appliedAt }) {

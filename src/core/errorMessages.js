@@ -62,9 +62,13 @@ const ERROR_MESSAGES = {
   not_record_owner:
     'Only the person who added this, or a coordinator, can delete it.',
   not_under_gas: 'No fumigant is recorded on this order.',
+  readings_reserved:
+    'This order has room left only for its clearance readings. Delete a reading to add another.',
   record_deleted: 'This was deleted on another phone.',
   record_not_found:
     'The point or photo that this belongs to has not reached the server.',
+  report_unavailable:
+    'There is no report while the order is open or its site may be under gas. A coordinator must check the order first.',
   sample_timeout:
     'The device sent no value for 15 seconds. Check it and try again.',
   storage_write_failed:

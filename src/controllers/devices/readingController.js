@@ -1,3 +1,4 @@
+import { countReservedReadings } from '../../core/clearance';
 import DeviceError from '../../core/DeviceError';
 import { MAX_READING_COUNT } from '../../core/limits';
 import { selectPairedDevice } from '../../store/deviceSelectors';
@@ -105,10 +106,14 @@ export function createReadingController({
 
   /** Saves all of `readings` on the point, or none. */
   async function saveReadings({ workOrderId, pointId, readings }) {
-    const savedCount = selectWorkOrder(store.getState(), workOrderId).readings
-      .length;
-    if (savedCount + readings.length > MAX_READING_COUNT) {
+    const workOrder = selectWorkOrder(store.getState(), workOrderId);
+    const remainingCount =
+      MAX_READING_COUNT - workOrder.readings.length - readings.length;
+    if (remainingCount < 0) {
       throw new DeviceError('too_many_readings');
+    }
+    if (remainingCount < countReservedReadings(workOrder)) {
+      throw new DeviceError('readings_reserved');
     }
     await edits.saveEdits(
       readings.map(reading => ({
