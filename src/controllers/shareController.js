@@ -5,7 +5,7 @@ const ERROR_CODES = {
   401: 'invalid_token',
   403: 'download_forbidden',
   404: 'not_found',
-  409: 'invalid_status',
+  409: 'report_unavailable',
   422: 'invalid_input',
   500: 'internal_error',
   503: 'internal_error',

@@ -10,14 +10,17 @@ from sqlalchemy import select
 
 from app.branches.service import get_branch
 from app.context import RequestContext
+from app.errors import ConflictError
 from app.exposure.rule import Exposure, evaluate_exposure
 from app.models import Device, MeasurementPoint, User, WorkOrder, WorkOrderStatus
+from app.overview.attention import build_attention_condition
 from app.reports.corrections import Correction, load_corrections
 from app.reports.formatting import format_date_time
 from app.series.schemas import Trend
 from app.series.trend import load_trend
 from app.treatment_types.schemas import ExposureTarget
 from app.work_orders.aggregate import load_work_order
+from app.work_orders.schemas import AttentionKind
 from app.work_orders.snapshots import begin_consistent_read
 from app.work_orders.status import require_status
 from app.work_orders.visibility import get_visible_work_order
@@ -68,11 +71,24 @@ class ReportData:
         return format_date_time(instant, self.time_zone)
 
 
+async def check_no_late_gas_record(context: RequestContext, work_order: WorkOrder) -> None:
+    """Refuse to report a site as safe while an open late field record shows gas on it."""
+    is_possibly_under_gas = build_attention_condition(context, AttentionKind.POSSIBLY_UNDER_GAS)
+    if await context.session.scalar(
+        select(WorkOrder.id).where(WorkOrder.id == work_order.id, is_possibly_under_gas)
+    ):
+        raise ConflictError(
+            f"{work_order.code} has an open late fumigant application or high reading",
+            code="report_unavailable",
+        )
+
+
 async def load_report_data(context: RequestContext, *, work_order_id: UUID) -> ReportData:
     session = context.session
     await begin_consistent_read(session)
     work_order = await get_visible_work_order(context, work_order_id=work_order_id)
     require_status(work_order, WorkOrderStatus.COMPLETED)
+    await check_no_late_gas_record(context, work_order)
     work_order = await load_work_order(session, work_order_id=work_order_id)
 
     user_ids = [work_order.assignee_id, work_order.cleared_by]

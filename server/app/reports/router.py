@@ -15,7 +15,7 @@ class PdfResponse(Response):
 
 @router.get("/report", response_class=PdfResponse)
 async def get_report(work_order_id: UUID, context: UserContext, services: AppServices) -> Response:
-    """Return the service report. A work order that is not completed gets 409."""
+    """Return the service report. An order that is not completed or may be under gas gets 409."""
     report = await create_report(
         context, work_order_id=work_order_id, media_storage=services.media_storage
     )

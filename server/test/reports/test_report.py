@@ -157,7 +157,9 @@ async def test_follow_up_and_branch_notes_are_not_corrections(
 
 
 @pytest.mark.parametrize("text", ["Gate code 4471", "Corrections"])
-async def test_access_notes_are_omitted(coordinator_client, completed_work_order, read_report, text):
+async def test_access_notes_are_omitted(
+    coordinator_client, completed_work_order, read_report, text
+):
     await coordinator_client.patch_site_data(completed_work_order, accessNotes="Gate code 4471")
 
     assert text not in await read_report(completed_work_order)
@@ -190,6 +192,17 @@ async def test_open_work_order_gets_409(technician_client, started_work_order):
     response = await technician_client.get(get_report_path(started_work_order))
 
     assert get_error(response) == (409, "invalid_status")
+
+
+async def test_open_late_fumigant_application_gets_409(
+    technician_client, completed_work_order, fumigant_id
+):
+    order_client = OrderClient(technician_client, completed_work_order)
+    await order_client.post_record("product-applications", productId=fumigant_id)
+
+    response = await technician_client.get(get_report_path(completed_work_order))
+
+    assert get_error(response) == (409, "report_unavailable")
 
 
 async def test_colleague_gets_404(colleague_client, completed_work_order):
