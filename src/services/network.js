@@ -1,5 +1,23 @@
 import NetInfo from '@react-native-community/netinfo';
 
+/**
+ * Calls `listener(isConnected)` when the connection or its type changes. NetInfo also repeats
+ * states and reports each probe that starts, which would reopen the websocket every time.
+ */
+function subscribe(listener) {
+  let lastState = null;
+  return NetInfo.addEventListener(({ type, isInternetReachable }) => {
+    const isKnown = typeof isInternetReachable === 'boolean';
+    const isChanged =
+      type !== lastState?.type ||
+      isInternetReachable !== lastState?.isInternetReachable;
+    if (isKnown && isChanged) {
+      lastState = { type, isInternetReachable };
+      listener(isInternetReachable);
+    }
+  });
+}
+
 export function createNetwork(apiBaseUrl) {
   // By default NetInfo probes a Google host. Android ignores the URL with native reachability.
   NetInfo.configure({
@@ -9,13 +27,5 @@ export function createNetwork(apiBaseUrl) {
     useNativeReachability: false,
   });
 
-  return {
-    /** Calls `listener(isConnected)` on each change. */
-    subscribe: listener =>
-      NetInfo.addEventListener(state =>
-        listener(
-          state.isConnected !== false && state.isInternetReachable !== false,
-        ),
-      ),
-  };
+  return { subscribe };
 }
