@@ -41,6 +41,7 @@ const WorkOrderFormScreen = ({ navigation, route }) => {
   });
   const isAssignmentUnchanged =
     licenseId === workOrder?.licenseId &&
+    !workOrder.isRejected &&
     Date.parse(scheduledAt) === Date.parse(workOrder.scheduledAt);
   const hasTypeTarget = Boolean(
     findById(treatmentTypes, treatmentTypeId)?.exposureTarget,
@@ -113,7 +114,7 @@ const WorkOrderFormScreen = ({ navigation, route }) => {
           onPress={() => setIsExpanded(true)}
         />
       )}
-      {workOrder?.status === 'pending' && (
+      {workOrder?.status === 'pending' && !workOrder.isRejected && (
         <CancelOrderButton workOrder={workOrder} onCancelled={leaveScreen} />
       )}
     </FormScreen>

@@ -8,7 +8,7 @@ import { getOnlyId } from '../../core/formValues';
 import useRecordForm from '../../hooks/useRecordForm';
 import useReferenceData from '../../hooks/useReferenceData';
 import useSession from '../../hooks/useSession';
-import { buildOrderUpdate } from './orderEdits';
+import { buildOrderUpdate, selectFormEntries } from './orderEdits';
 
 const DEFAULT_START_HOUR = 9;
 
@@ -58,23 +58,30 @@ function parseValues(values) {
   };
 }
 
-/** The form that edits `workOrder`, or creates one if it is null. It saves to the outbox. */
+/** The form that edits `workOrder`, or creates one if it is null or rejected. It saves to the outbox. */
 const useWorkOrderForm = workOrder => {
-  const { edits, getNowMs } = useSession();
+  const { edits, outbox, store, getNowMs } = useSession();
   const referenceData = useReferenceData();
 
+  const createWorkOrder = async fields => {
+    // A rejected work order keeps its id, so that its field records can be sent again.
+    const id = workOrder?.id ?? fields.id;
+    const replacedEntries = selectFormEntries(store.getState(), id);
+    await edits.saveEdit({
+      type: 'workOrder.create',
+      workOrderId: id,
+      payload: { ...fields, id },
+    });
+    await outbox.dismissEntries(replacedEntries);
+  };
+
   return useRecordForm({
-    isEditing: workOrder !== null,
+    isEditing: workOrder !== null && !workOrder.isRejected,
     defaultValues: buildFormValues(
       workOrder ?? buildNewOrder(referenceData, getNowMs()),
     ),
     parseValues,
-    onCreate: payload =>
-      edits.saveEdit({
-        type: 'workOrder.create',
-        workOrderId: payload.id,
-        payload,
-      }),
+    onCreate: createWorkOrder,
     onUpdate: values => edits.saveEdit(buildOrderUpdate(workOrder, values)),
     successMessage: workOrder ? 'Order saved' : 'Order created',
   });

@@ -213,3 +213,35 @@ test('does not offer to cancel a started order', async () => {
 
   expect(screen.queryByText('Cancel this order')).not.toBeOnTheScreen();
 });
+
+describe('a new order that the server rejected', () => {
+  async function rescheduleRejectedOrder() {
+    const { server } = await renderNewOrderForm();
+    await fillOrderForm();
+    await enterText('Notes', 'Ask for the key');
+    await pickDate('Scheduled for', '2027-01-20 09:00');
+    await pressButton('Create order');
+    server.data.licenses = [{ ...LICENSE, expiresAt: '2027-01-15' }];
+    await waitForSync();
+    await pressButton('See why');
+    await pressButton('Edit order');
+    await pickDate('Scheduled for', '2027-01-12 09:00');
+    await pressButton('Save order');
+    await waitForSync();
+    return server;
+  }
+
+  test('is created with its typed text once it is corrected', async () => {
+    const server = await rescheduleRejectedOrder();
+
+    expect(server.data.workOrders).toMatchObject([
+      { clientName: 'Millbrook Foods', notes: 'Ask for the key' },
+    ]);
+  });
+
+  test('leaves "Not accepted" once it is corrected', async () => {
+    await rescheduleRejectedOrder();
+
+    expect(await screen.findByText('Nothing is waiting')).toBeOnTheScreen();
+  });
+});

@@ -27,15 +27,16 @@ const SiteSuggestions = ({ form, name, onSelect }) => {
   const search = useDebouncedValue(
     useWatch({ control: form.control, name }).trim(),
   );
+  const isSearchable = search !== '' && search.length <= MAX_NAME_LENGTH;
   // Suggestions are optional, so a failed request shows none.
   const { data } = useQuery({
     queryKey: ['siteSuggestions', search],
     queryFn: () => listSiteSuggestions(api, search),
-    enabled: search !== '' && search.length <= MAX_NAME_LENGTH,
+    enabled: isSearchable,
     placeholderData: keepPreviousData,
   });
 
-  if (search === '' || !data?.items.length) {
+  if (!isSearchable || !data?.items.length) {
     return null;
   }
   return (

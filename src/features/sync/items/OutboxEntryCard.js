@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../controls/AppText';
@@ -18,6 +19,7 @@ import useEntryActions from '../useEntryActions';
 
 /** @param {{ entry: import('../../../core/outboxRules').OutboxEntry }} props */
 const OutboxEntryCard = ({ entry }) => {
+  const navigation = useNavigation();
   const { getNowMs } = useSession();
   const workOrder =
     useWorkOrder(entry.mutation.workOrderId, ['code', 'clientName']) ??
@@ -29,7 +31,7 @@ const OutboxEntryCard = ({ entry }) => {
     message: `“${description}” will be removed from this phone and not sent again.`,
     confirmLabel: 'Dismiss change',
   });
-  const { recordId } = entry.mutation;
+  const { type, workOrderId, recordId } = entry.mutation;
 
   return (
     <Card>
@@ -57,6 +59,17 @@ const OutboxEntryCard = ({ entry }) => {
             icon="alert-circle-outline"
             message={getErrorMessage(entry.error)}
           />
+          {type === 'workOrder.create' && (
+            <Button
+              icon="pencil-outline"
+              label="Edit order"
+              onPress={() =>
+                navigation.navigate('WorkOrderForm', {
+                  editedWorkOrderId: workOrderId,
+                })
+              }
+            />
+          )}
           <ButtonRow>
             <Button variant="text" label="Dismiss" onPress={handleDismiss} />
             <Button
