@@ -1,6 +1,6 @@
 import { makeStyles } from '@rneui/themed';
 import { useEffect, useRef } from 'react';
-import { View } from 'react-native';
+import { Keyboard, TextInput, View } from 'react-native';
 import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
 import { useReducedMotion } from 'react-native-reanimated';
 import { RADII, SIZES, SPACING } from '../themes/tokens';
@@ -9,7 +9,36 @@ import IconButton from './IconButton';
 import Overlay from './Overlay';
 
 const BACKDROP_OPACITY = 0.5;
+const FIELD_LABEL_CLEARANCE = SPACING.xxl + SPACING.sm;
 const BACKDROP_PROPS = { accessible: false, focusable: false };
+
+/** The keyboard shortens a tall sheet, and iOS would leave the focused field out of view. */
+const SheetScrollView = ({ children }) => {
+  const styles = useStyles();
+  const scrollRef = useRef(null);
+  const contentRef = useRef(null);
+
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+      TextInput.State.currentlyFocusedInput()?.measureLayout(
+        contentRef.current,
+        (_left, top) =>
+          scrollRef.current?.scrollTo({
+            y: Math.max(top - FIELD_LABEL_CLEARANCE, 0),
+          }),
+      );
+    });
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
+      <View ref={contentRef} collapsable={false} style={styles.content}>
+        {children}
+      </View>
+    </ScrollView>
+  );
+};
 
 const SheetBody = ({
   title,
@@ -61,12 +90,7 @@ const SheetBody = ({
           onPress={onClose}
         />
       </View>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-      >
-        {children}
-      </ScrollView>
+      <SheetScrollView>{children}</SheetScrollView>
       {footer && <View style={styles.footer}>{footer}</View>}
     </ActionSheet>
   );
