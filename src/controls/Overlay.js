@@ -1,24 +1,13 @@
-import {
-  useContext,
-  useEffect,
-  useEffectEvent,
-  useId,
-  useLayoutEffect,
-} from 'react';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { useContext, useId, useLayoutEffect } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { OverlayContext } from '../context/OverlayContext';
+import useBackButton from '../hooks/useBackButton';
 
-/**
- * Renders `children` in the OverlayHost. They see the app's providers but not the screen's, so
- * pass route parameters and the screen's `navigation` as props.
- */
-const Overlay = ({ label, onRequestClose, children }) => {
+const OverlayPortal = ({ label, onRequestClose, children }) => {
   const id = useId();
   const setOverlay = useContext(OverlayContext);
-  const handleBackPress = useEffectEvent(() => {
-    onRequestClose();
-    return true;
-  });
+  useBackButton(onRequestClose);
 
   useLayoutEffect(() => {
     Keyboard.dismiss();
@@ -40,14 +29,15 @@ const Overlay = ({ label, onRequestClose, children }) => {
     );
   }, [id, setOverlay, label, onRequestClose, children]);
 
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () =>
-      handleBackPress(),
-    );
-    return () => subscription.remove();
-  }, []);
-
   return null;
 };
+
+/**
+ * Renders `children` in the OverlayHost while the calling screen is in front. They see the app's
+ * providers but not the screen's, so pass route parameters and the screen's `navigation` as props.
+ * Props reach them one render late, so a text field must keep its `value` among them: a native
+ * field would undo each keystroke in between.
+ */
+const Overlay = props => (useIsFocused() ? <OverlayPortal {...props} /> : null);
 
 export default Overlay;

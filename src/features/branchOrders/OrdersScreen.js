@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import BranchHeader from '../../components/BranchHeader';
@@ -9,6 +10,7 @@ import IconButton from '../../controls/IconButton';
 import Screen from '../../controls/Screen';
 import SearchField from '../../controls/SearchField';
 import { isWorkOrderOpen } from '../../core/workOrders';
+import useBackButton from '../../hooks/useBackButton';
 import useDebouncedValue from '../../hooks/useDebouncedValue';
 import { SPACING } from '../../themes/tokens';
 import { toggleItem } from '../../utils/arrays';
@@ -26,6 +28,7 @@ const OrdersScreen = ({ navigation, route }) => {
     ...filters,
     searchText: searchText && debouncedText,
   });
+  const isFocused = useIsFocused();
   // Null outside selection mode.
   const [selectedIds, setSelectedIds] = useState(null);
 
@@ -33,6 +36,10 @@ const OrdersScreen = ({ navigation, route }) => {
   const isSelecting = selectedIds !== null;
   const openRows = rows.filter(isWorkOrderOpen);
   const selectedRows = openRows.filter(row => selectedIds?.includes(row.id));
+
+  useBackButton(() => setSelectedIds(null), {
+    isEnabled: isSelecting && isFocused,
+  });
 
   const handleOpen = useCallback(
     workOrderId => navigation.navigate('WorkOrder', { workOrderId }),

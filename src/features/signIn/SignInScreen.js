@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '../../controls/AppText';
 import Banner from '../../controls/Banner';
 import Button from '../../controls/Button';
@@ -8,6 +9,7 @@ import Screen from '../../controls/Screen';
 import ScreenScrollView from '../../controls/ScreenScrollView';
 import SegmentedControl from '../../controls/SegmentedControl';
 import { EMAIL_RULES } from '../../core/email';
+import useColors from '../../hooks/styles/useColors';
 import { SPACING } from '../../themes/tokens';
 import SignInHero from './controls/SignInHero';
 import useSignInForm from './useSignInForm';
@@ -25,6 +27,8 @@ const PASSWORD_RULES = { required: 'Enter your password.' };
 
 /** Has a `navigation` only when it is opened over a session whose token has expired. */
 const SignInScreen = ({ navigation }) => {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
   const { form, step, changeStep, submitForm } = useSignInForm();
   const { control, formState } = form;
   const requestError = formState.errors.root?.message;
@@ -32,6 +36,8 @@ const SignInScreen = ({ navigation }) => {
 
   return (
     <Screen>
+      {/* The keyboard scrolls the form up, and the white status bar needs a dark background. */}
+      <View style={{ height: insets.top, backgroundColor: colors.header }} />
       <ScreenScrollView contentStyle={styles.content}>
         <SignInHero />
         <View style={styles.form}>

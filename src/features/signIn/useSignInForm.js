@@ -2,7 +2,9 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { INVALID_EMAIL_MESSAGE } from '../../core/email';
 import { getErrorMessage } from '../../core/errorMessages';
+import useAction from '../../hooks/useAction';
 import useAuth from '../../hooks/useAuth';
+import useBackButton from '../../hooks/useBackButton';
 
 /** The state of the sign-in form. `step` is 'email', 'code' or 'password'. */
 const useSignInForm = () => {
@@ -41,8 +43,10 @@ const useSignInForm = () => {
     setStep(nextStep);
   };
 
-  const submitForm = form.handleSubmit(values =>
-    submitStep(values).catch(showError),
+  useBackButton(() => changeStep('email'), { isEnabled: step === 'code' });
+
+  const [submitForm] = useAction(() =>
+    form.handleSubmit(values => submitStep(values).catch(showError))(),
   );
   return { form, step, changeStep, submitForm };
 };

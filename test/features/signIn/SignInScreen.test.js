@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { REQUEST_TIMEOUT_MS } from '../../../src/api/client';
 import { POLL_INTERVAL_MS } from '../../../src/controllers/sync/syncController';
+import { mockBackButton } from '../../support/backButton';
 import { buildWorkOrder, TECHNICIAN } from '../../support/factories';
 import {
   advanceTime,
@@ -166,4 +167,26 @@ test('sends an edit that was made with a revoked token after the next sign-in', 
   await advanceTime(POLL_INTERVAL_MS);
 
   expect(server.getWorkOrder(workOrder.id).siteData.areaM2).toBe(132);
+});
+
+test('requests one code when the return key is pressed twice', async () => {
+  const { server } = await renderSignIn();
+  jest.spyOn(server, 'fetch');
+  await enterText('Work e-mail', TECHNICIAN.email);
+
+  fireEvent(screen.getByLabelText('Work e-mail'), 'submitEditing');
+  fireEvent(screen.getByLabelText('Work e-mail'), 'submitEditing');
+  await advanceTime(0);
+
+  expect(server.fetch).toHaveBeenCalledTimes(1);
+});
+
+test('the back button returns from the code to the address', async () => {
+  const pressBackButton = mockBackButton();
+  await renderSignIn();
+  await requestCode(TECHNICIAN.email);
+
+  await pressBackButton();
+
+  expect(screen.getByRole('button', { name: 'Send code' })).toBeOnTheScreen();
 });

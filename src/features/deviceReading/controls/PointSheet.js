@@ -22,7 +22,6 @@ const PointSheet = ({ options, onAddPoint, ...sheetProps }) => {
       hint={
         matches.length === 0 ? 'No point has this number or name.' : undefined
       }
-      value={searchText}
       onChangeText={setSearchText}
     />
   );

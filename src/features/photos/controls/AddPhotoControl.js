@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import PhotoCapture from '../../../components/PhotoCapture';
 import Banner from '../../../controls/Banner';
@@ -13,7 +12,6 @@ import CaptionSheet from './CaptionSheet';
 
 /** The buttons that add photos. A single new photo is saved, and then offered a caption. */
 const AddPhotoControl = ({ workOrderId, photos }) => {
-  const isFocused = useIsFocused();
   const [isCameraOpen, setIsCameraOpen] = useState(false);
   const [addition, setAddition] = useState(null);
   const addedPhoto = findById(photos, addition?.photoId);
@@ -63,7 +61,7 @@ const AddPhotoControl = ({ workOrderId, photos }) => {
           />
         </ButtonRow>
       )}
-      {isCameraOpen && isFocused && (
+      {isCameraOpen && (
         <PhotoCapture
           workOrderId={workOrderId}
           onAdded={handleTaken}

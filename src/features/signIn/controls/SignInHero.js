@@ -1,6 +1,5 @@
 import { makeStyles } from '@rneui/themed';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, Path, Pattern, Rect } from 'react-native-svg';
 import AppText from '../../../controls/AppText';
 import BrandMark from '../../../controls/BrandMark';
@@ -12,10 +11,9 @@ const GRID_SIZE = SPACING.xl;
 const SignInHero = () => {
   const styles = useStyles();
   const colors = useColors();
-  const insets = useSafeAreaInsets();
 
   return (
-    <View style={[styles.hero, { paddingTop: insets.top + SPACING.xl }]}>
+    <View style={styles.hero}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
         <Svg width="100%" height="100%">
           <Defs>
