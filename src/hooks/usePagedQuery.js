@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import useSession from './useSession';
 
@@ -15,11 +16,14 @@ function listUniqueItems({ pages }) {
  */
 const usePagedQuery = (name, listRecords, query = {}) => {
   const { api } = useSession();
+  const isFocused = useIsFocused();
 
   return useInfiniteQuery({
     queryKey: [name, query],
     queryFn: ({ pageParam }) =>
       listRecords(api, { ...query, cursor: pageParam }),
+    // Every pull invalidates the list. A hidden one loads its pages again only when it is shown.
+    enabled: isFocused,
     initialPageParam: null,
     getNextPageParam: page => page.nextCursor,
     select: listUniqueItems,

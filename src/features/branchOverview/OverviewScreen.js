@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { RefreshControl, StyleSheet } from 'react-native';
 import { getOverview } from '../../api/branchApi';
@@ -24,11 +25,16 @@ const OverviewScreen = ({ navigation }) => {
   const { api } = useSession();
   const { branch } = useReferenceData();
   const today = useToday();
+  const isFocused = useIsFocused();
   const {
     data: overview,
     error,
     refetch,
-  } = useQuery({ queryKey: ['overview'], queryFn: () => getOverview(api) });
+  } = useQuery({
+    queryKey: ['overview'],
+    queryFn: () => getOverview(api),
+    enabled: isFocused,
+  });
   const [refreshOverview, isRefreshing] = useAction(() => refetch());
 
   const handleOpen = (routeName, params) =>

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { POLL_INTERVAL_MS } from '../../../src/controllers/sync/syncController';
+import { mockBackButton } from '../../support/backButton';
 import {
   buildLicense,
   buildUser,
@@ -114,6 +115,29 @@ test('loads the list on Retry after a failed request', async () => {
   await pressButton('Retry');
 
   expect(await findRow('Test client')).toBeOnTheScreen();
+});
+
+test('a pull loads only the tab that is in front', async () => {
+  const { server } = await renderBranch('Orders');
+  await openTab('Overview');
+  jest.spyOn(server, 'fetch');
+
+  await advanceTime(POLL_INTERVAL_MS);
+
+  const paths = server.fetch.mock.calls.map(
+    ([{ url }]) => new URL(url).pathname,
+  );
+  expect(paths).toEqual(['/sync/pull', '/overview']);
+});
+
+test('the back button ends the selection and stays on the list', async () => {
+  const pressBackButton = mockBackButton();
+  await renderBranch('Orders');
+  await pressButton('Select orders');
+
+  await pressBackButton();
+
+  expect(screen.getByRole('heading', { name: 'Orders' })).toBeOnTheScreen();
 });
 
 describe('reassignment', () => {
