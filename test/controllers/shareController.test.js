@@ -23,7 +23,7 @@ test('rejects a refusal instead of sharing its body', async () => {
   });
 
   await expect(session.sharing.shareDocument(REPORT)).rejects.toMatchObject({
-    code: 'invalid_status',
+    code: 'report_unavailable',
   });
 });
 
