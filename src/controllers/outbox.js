@@ -10,6 +10,9 @@ import { putEntries, removeEntries } from '../store/outboxSlice';
 import { generateId } from '../utils/ids';
 import { createSerialQueue } from '../utils/serialQueue';
 
+// Each work order is a transaction on the server, and a push must end within its timeout.
+export const MAX_PUSH_SCOPE_COUNT = 25;
+
 /**
  * The persisted queue of mutations. Each change reaches storage before the store, so nothing
  * appears saved that is not. Changes run one at a time.
@@ -102,11 +105,11 @@ export function createOutbox({ store, userStorage, onChange }) {
   /** Returns the next entries to push. From here on they count as sent. */
   function takeBatch({ maxCount, excludedScopes }) {
     return runInSeries(() => {
-      const batch = Object.entries(store.getState().outbox)
+      const entries = Object.entries(store.getState().outbox)
         .filter(([scope]) => !excludedScopes.has(scope))
         .flatMap(([, entries]) => listPushableEntries(entries))
-        .sort(compareByPushOrder)
-        .slice(0, maxCount);
+        .sort(compareByPushOrder);
+      const batch = keepFirstScopes(entries).slice(0, maxCount);
       batch.forEach(entry => neverSentIds.delete(entry.mutation.mutationId));
       return batch;
     });
@@ -196,6 +199,14 @@ export function createOutbox({ store, userStorage, onChange }) {
 function compareByPushOrder(a, b) {
   const getRank = entry => (getScope(entry.mutation) === BRANCH_SCOPE ? 0 : 1);
   return getRank(a) - getRank(b) || a.sequence - b.sequence;
+}
+
+function keepFirstScopes(entries) {
+  const scopes = new Set(entries.map(entry => getScope(entry.mutation)));
+  const firstScopes = [...scopes].slice(0, MAX_PUSH_SCOPE_COUNT);
+  return entries.filter(entry =>
+    firstScopes.includes(getScope(entry.mutation)),
+  );
 }
 
 /** Returns `entry` in the state that the server's final `result` gives it. */

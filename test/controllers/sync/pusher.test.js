@@ -1,4 +1,5 @@
 import { REQUEST_TIMEOUT_MS } from '../../../src/api/client';
+import { MAX_PUSH_SCOPE_COUNT } from '../../../src/controllers/outbox';
 import { generateId } from '../../../src/utils/ids';
 import {
   buildWorkOrder,
@@ -66,6 +67,16 @@ test.each([
   await phone.runSync();
 
   expect(pushes.map(getPath)).toEqual([expect.stringMatching(expectedPath)]);
+});
+
+test('splits the edits of many work orders over several pushes', async () => {
+  const phone = await openSyncPhone({ user: COORDINATOR });
+  const pushes = recordRequests(phone.server, isPush);
+  await repeatTask(MAX_PUSH_SCOPE_COUNT + 1, () => createOrder(phone));
+
+  await phone.runSync();
+
+  expect(pushes).toHaveLength(2);
 });
 
 test.each([
