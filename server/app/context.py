@@ -34,6 +34,7 @@ class Caller:
     auth_session_id: UUID
     role: UserRole
     time_zone: ZoneInfo
+    last_synced_at: datetime | None = None
 
     @property
     def is_coordinator(self) -> bool:

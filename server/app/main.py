@@ -15,6 +15,7 @@ from app.cache_control import NoStoreMiddleware
 from app.context import Services
 from app.database import create_database_engine, create_session_factory
 from app.error_handlers import register_error_handlers
+from app.interpreter import tune_interpreter
 from app.routes import ROUTERS
 from app.schemas import ErrorBody
 from app.settings import AdapterSettings, Settings
@@ -25,6 +26,7 @@ GZIP_LEVEL = 4
 
 @asynccontextmanager
 async def lifespan(app: FastAPI) -> AsyncIterator[None]:
+    tune_interpreter()
     engine = create_database_engine(app.state.settings)
     app.state.engine = engine
     app.state.session_factory = create_session_factory(engine)

@@ -38,7 +38,7 @@ async def authenticate_token(
         raise UnauthorizedError(f"The token expired at {claims.exp.isoformat()}")
 
     result = await session.execute(
-        select(User.id, User.branch_id, User.role, Branch.time_zone)
+        select(User.id, User.branch_id, User.role, User.last_synced_at, Branch.time_zone)
         .join(AuthSession, AuthSession.user_id == User.id)
         .join(Branch, Branch.id == User.branch_id)
         .where(AuthSession.id == claims.sid, AuthSession.expires_at > now, User.is_active)
@@ -52,6 +52,7 @@ async def authenticate_token(
         auth_session_id=claims.sid,
         role=row.role,
         time_zone=ZoneInfo(row.time_zone),
+        last_synced_at=row.last_synced_at,
     )
 
 

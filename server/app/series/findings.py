@@ -54,6 +54,8 @@ async def load_previous_visits(
     session: AsyncSession, *, work_order_ids: Sequence[UUID]
 ) -> defaultdict[UUID, list[PreviousVisit]]:
     """Return each work order's latest earlier visits, newest first, in two statements."""
+    if not work_order_ids:
+        return defaultdict(list)
     latest_visits = (
         select(EarlierVisit.id, EarlierVisit.completed_at, EarlierVisit.scheduled_at)
         .where(build_earlier_visit_condition())

@@ -14,14 +14,11 @@ LAST_SYNC_RESOLUTION = timedelta(minutes=1)
 
 
 async def record_sync_time(context: RequestContext) -> None:
-    is_stale = or_(
-        User.last_synced_at.is_(None), User.last_synced_at < context.now - LAST_SYNC_RESOLUTION
-    )
-    await context.session.execute(
-        update(User)
-        .where(User.id == context.caller.user_id, is_stale)
-        .values(last_synced_at=context.now)
-    )
+    last_synced_at = context.caller.last_synced_at
+    if last_synced_at is None or last_synced_at < context.now - LAST_SYNC_RESOLUTION:
+        await context.session.execute(
+            update(User).where(User.id == context.caller.user_id).values(last_synced_at=context.now)
+        )
 
 
 async def pull_changes(context: RequestContext, *, body: PullRequest) -> PullResponse:
@@ -35,13 +32,13 @@ async def pull_changes(context: RequestContext, *, body: PullRequest) -> PullRes
     ]
     removed_ids = {*body.known_versions, *body.requested_work_order_ids} - versions.keys()
 
-    reference_data = await load_reference_data(context)
-    reference_data_hash = calculate_reference_data_hash(reference_data)
+    reference_data_hash = await calculate_reference_data_hash(context)
+    is_reference_data_known = reference_data_hash == body.reference_data_hash
     return PullResponse(
         snapshots=await load_snapshots(context, work_order_ids=changed_ids[: body.page_size]),
         has_more=len(changed_ids) > body.page_size,
         removed_work_order_ids=sorted(removed_ids),
-        reference_data=None if reference_data_hash == body.reference_data_hash else reference_data,
+        reference_data=None if is_reference_data_known else await load_reference_data(context),
         reference_data_hash=reference_data_hash,
         server_time=context.now,
     )

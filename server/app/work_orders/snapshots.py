@@ -1,11 +1,10 @@
 """Loads snapshots with a fixed number of statements, however many work orders are requested."""
 
-from collections import defaultdict
 from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute, joinedload
 
@@ -16,15 +15,26 @@ from app.work_orders import schemas
 from app.work_orders.schemas import WorkOrderSnapshot
 from app.work_orders.visibility import get_visible_work_order, select_visible_work_orders
 
-# Each collection of a snapshot, and the column that sorts it.
-SORT_COLUMNS: dict[str, InstrumentedAttribute[Any]] = {
-    "photos": models.Photo.taken_at,
-    "points": models.MeasurementPoint.order,
-    "readings": models.Reading.taken_at,
-    "pest_entries": models.PestEntry.created_at,
-    "treatment_runs": models.TreatmentRun.started_at,
-    "product_applications": models.ProductApplication.applied_at,
-}
+
+def select_json_records(sort_column: InstrumentedAttribute[Any]) -> ColumnElement[Any]:
+    """Select a work order's rows in the table of `sort_column` as a sorted JSON array."""
+    table = sort_column.class_.__table__
+    records = (
+        select(table.table_valued())
+        .where(table.c.work_order_id == models.WorkOrder.id)
+        .order_by(sort_column, table.c.id)
+    )
+    return func.to_json(func.array(records.scalar_subquery()))
+
+
+COLLECTIONS_JSON = func.json_build_object(
+    *("photos", select_json_records(models.Photo.taken_at)),
+    *("points", select_json_records(models.MeasurementPoint.order)),
+    *("readings", select_json_records(models.Reading.taken_at)),
+    *("pest_entries", select_json_records(models.PestEntry.created_at)),
+    *("treatment_runs", select_json_records(models.TreatmentRun.started_at)),
+    *("product_applications", select_json_records(models.ProductApplication.applied_at)),
+)
 
 
 async def begin_consistent_read(session: AsyncSession) -> None:
@@ -44,16 +54,15 @@ async def load_snapshots(
 ) -> list[WorkOrderSnapshot]:
     if not work_order_ids:
         return []
-    work_orders = await context.session.scalars(
+    result = await context.session.execute(
         select_visible_work_orders(context.caller)
+        .add_columns(COLLECTIONS_JSON)
         .where(models.WorkOrder.id.in_(work_order_ids))
         .options(joinedload(models.WorkOrder.site_data), joinedload(models.WorkOrder.plan))
     )
-    collections = {
-        name: await load_collection(context.session, sort_column, work_order_ids)
-        for name, sort_column in SORT_COLUMNS.items()
-    }
-    previous_visits = await load_previous_visits(context.session, work_order_ids=work_order_ids)
+    rows = result.all()
+    visit_ids = [work_order.id for work_order, _ in rows if work_order.series_id]
+    previous_visits = await load_previous_visits(context.session, work_order_ids=visit_ids)
     return [
         WorkOrderSnapshot.model_validate(
             {
@@ -61,26 +70,8 @@ async def load_snapshots(
                 "site_data": work_order.site_data,
                 "plan": work_order.plan,
                 "previous_visits": previous_visits[work_order.id],
-                **{name: records[work_order.id] for name, records in collections.items()},
+                **collections,
             }
         )
-        for work_order in work_orders
+        for work_order, collections in rows
     ]
-
-
-async def load_collection(
-    session: AsyncSession, sort_column: InstrumentedAttribute[Any], work_order_ids: Sequence[UUID]
-) -> defaultdict[UUID, list[dict[str, Any]]]:
-    """Return the rows of the column's table by work order id, without building ORM objects."""
-    table = sort_column.class_.__table__
-    result = await session.execute(
-        select(table)
-        .where(table.c.work_order_id.in_(work_order_ids))
-        .order_by(table.c[sort_column.key], table.c.id)
-    )
-    column_names = list(result.keys())
-    records = defaultdict(list)
-    for row in result.all():
-        record = dict(zip(column_names, row, strict=True))
-        records[record["work_order_id"]].append(record)
-    return records
