@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { addRecord, patchRecord, removeRecord } from './collectionReducers';
 import { buildEmptySnapshot } from './emptySnapshot';
 import { countIncludedMutations, updateGasState } from './gasState';
@@ -67,6 +68,12 @@ const REDUCERS = {
   'clearance.issue': view => view,
 };
 
+/** Memoized, so that a new edit does not apply all the earlier queued ones again. */
+const applyMutation = weakMapMemoize((previousView, mutation, isIncluded) => {
+  const view = REDUCERS[mutation.type](previousView, mutation);
+  return isIncluded ? view : updateGasState(view, mutation, previousView);
+});
+
 /**
  * Returns the work order as it will be once the server has applied `mutations`. Applying a
  * mutation that the snapshot already includes changes nothing.
@@ -84,12 +91,11 @@ export function buildWorkOrderView(snapshot, mutations) {
   }
   const initialView = snapshot ?? buildEmptySnapshot(creation.payload);
   const includedCount = countIncludedMutations(initialView, mutations);
-  return mutations.reduce((previousView, mutation, index) => {
-    const view = REDUCERS[mutation.type](previousView, mutation);
-    return index < includedCount
-      ? view
-      : updateGasState(view, mutation, previousView);
-  }, initialView);
+  return mutations.reduce(
+    (view, mutation, index) =>
+      applyMutation(view, mutation, index < includedCount),
+    initialView,
+  );
 }
 
 /** Reassigning or rescheduling resolves a reported problem. */

@@ -1,4 +1,5 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { isPending, isUnsent } from '../core/outboxRules';
 
 const NO_ENTRIES = [];
 
@@ -15,30 +16,30 @@ export const selectAllEntries = createSelector(
       .sort((a, b) => a.sequence - b.sequence),
 );
 
-const countEntriesInState = weakMapMemoize(
-  (entries, entryState) =>
-    entries.filter(entry => entry.state === entryState).length,
-);
+const countScopeEntries = weakMapMemoize(entries => ({
+  pendingCount: entries.filter(isPending).length,
+  unsentCount: entries.filter(isUnsent).length,
+}));
 
-const countOutboxEntries = weakMapMemoize((outbox, entryState) =>
-  Object.values(outbox).reduce(
-    (sum, entries) => sum + countEntriesInState(entries, entryState),
-    0,
-  ),
-);
+const countEntries = weakMapMemoize(outbox => {
+  const totals = { pendingCount: 0, unsentCount: 0 };
+  for (const entries of Object.values(outbox)) {
+    const { pendingCount, unsentCount } = countScopeEntries(entries);
+    totals.pendingCount += pendingCount;
+    totals.unsentCount += unsentCount;
+  }
+  return totals;
+});
 
 export function selectPendingCount(state) {
-  return countOutboxEntries(state.outbox, 'pending');
+  return countEntries(state.outbox).pendingCount;
+}
+
+export function selectUnsentCount(state) {
+  return countEntries(state.outbox).unsentCount;
 }
 
 /** Counts the entries that wait for an action from the user. */
 export function selectBlockedCount(state) {
-  return (
-    countOutboxEntries(state.outbox, 'rejected') +
-    countOutboxEntries(state.outbox, 'failed')
-  );
-}
-
-export function selectUnsentCount(state) {
-  return selectPendingCount(state) + selectBlockedCount(state);
+  return selectUnsentCount(state) - selectPendingCount(state);
 }

@@ -1,4 +1,4 @@
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 import Banner from '../../../controls/Banner';
 import { getErrorMessage } from '../../../core/errorMessages';
 import useResendEntries from '../../../hooks/useResendEntries';
@@ -7,10 +7,14 @@ import { formatCount } from '../../../utils/text';
 
 /** The reason and Retry for the failed uploads of a work order, or only for that of `photoId`. */
 const FailedUploadBanner = ({ workOrderId, photoId }) => {
-  const entries = useSelector(state => selectScopeEntries(state, workOrderId));
-  const failedEntries = entries.filter(
-    ({ state, mutation }) =>
-      state === 'failed' && (!photoId || mutation.recordId === photoId),
+  const failedEntries = useSelector(
+    state =>
+      selectScopeEntries(state, workOrderId).filter(
+        entry =>
+          entry.state === 'failed' &&
+          (!photoId || entry.mutation.recordId === photoId),
+      ),
+    shallowEqual,
   );
   const handleRetry = useResendEntries(failedEntries);
 
