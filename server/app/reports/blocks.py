@@ -5,6 +5,7 @@ from collections.abc import Mapping, Sequence
 from reportlab.platypus import CondPageBreak, Flowable, Spacer, Table
 
 from app.reports import theme
+from app.reports.table import TextTable
 from app.reports.text import build_paragraph
 
 SECTION_SPACING = 20
@@ -25,6 +26,12 @@ def build_heading(
         build_paragraph(description, theme.LABEL),
         Spacer(0, 7),
     ]
+
+
+def build_table_section(table: TextTable, title: str, description: str = "") -> list[Flowable]:
+    """Keep the heading on the page of the table's header and first row."""
+    content_height = max(MIN_CONTENT_HEIGHT, sum(row.height for row in table.rows[:2]))
+    return [*build_heading(title, description, content_height=content_height), table]
 
 
 def build_grid(cells: Sequence[list[Flowable]], column_count: int) -> Table:

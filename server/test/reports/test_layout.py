@@ -2,9 +2,10 @@ from io import BytesIO
 
 import pytest
 from pypdf import PdfReader
-from reportlab.platypus import SimpleDocTemplate
+from reportlab.platypus import SimpleDocTemplate, Spacer
 
 from app.reports import theme
+from app.reports.blocks import build_table_section
 from app.reports.formatting import format_duration, format_number
 from app.reports.table import Column, build_table
 from app.reports.text import measure_text, wrap_text
@@ -27,6 +28,15 @@ def test_long_table_continues_below_its_header_on_each_page():
     pages = [page.extract_text().split() for page in PdfReader(output).pages]
     assert [words[0] for words in pages] == ["Header"] * 3
     assert [word for words in pages for word in words[1:]] == values
+
+
+def test_heading_stays_on_the_page_of_a_tall_first_row():
+    table = build_table([Column("Header", 1)], [["word " * 300]])
+    output = BytesIO()
+
+    SimpleDocTemplate(output).build([Spacer(0, 500), *build_table_section(table, "Products")])
+
+    assert PdfReader(output).pages[1].extract_text().split()[:2] == ["Products", "Header"]
 
 
 @pytest.mark.parametrize(

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from reportlab.platypus import Flowable
 
-from app.reports.blocks import build_heading
+from app.reports.blocks import build_table_section
 from app.reports.corrections import Correction
 from app.reports.data import ReportData
 from app.reports.formatting import (
@@ -77,7 +77,9 @@ def build_corrections_section(data: ReportData) -> list[Flowable]:
     if not rows:
         return []
     description = "The rest of this report shows the corrected record."
-    return [*build_heading("Corrections after completion", description), build_table(COLUMNS, rows)]
+    return build_table_section(
+        build_table(COLUMNS, rows), "Corrections after completion", description
+    )
 
 
 def is_reported(correction: Correction) -> bool:

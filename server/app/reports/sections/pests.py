@@ -1,6 +1,6 @@
 from reportlab.platypus import Flowable
 
-from app.reports.blocks import build_heading
+from app.reports.blocks import build_table_section
 from app.reports.data import ReportData
 from app.reports.formatting import format_count, format_point
 from app.reports.markers import LEVEL_NAMES
@@ -28,4 +28,4 @@ def build_pests_section(data: ReportData) -> list[Flowable]:
     active_count = sum(level > 0 for level in data.point_levels.values())
     inspected_points = format_count(len(data.point_levels), "inspected point")
     description = f"Pest activity at {active_count} of {inspected_points}."
-    return [*build_heading("Pest findings", description), build_table(COLUMNS, rows)]
+    return build_table_section(build_table(COLUMNS, rows), "Pest findings", description)

@@ -3,7 +3,7 @@ from reportlab.platypus import Flowable
 from app.models import ProductApplication, SiteData
 from app.products.schemas import ProductDetails
 from app.reports import theme
-from app.reports.blocks import build_heading
+from app.reports.blocks import build_table_section
 from app.reports.data import ReportData
 from app.reports.formatting import format_measurement
 from app.reports.table import Cell, Column, build_table
@@ -25,7 +25,7 @@ def build_products_section(data: ReportData) -> list[Flowable]:
     if not applications:
         return []
     rows = [build_row(data, application) for application in applications]
-    return [*build_heading("Products applied"), build_table(COLUMNS, rows)]
+    return build_table_section(build_table(COLUMNS, rows), "Products applied")
 
 
 def build_row(data: ReportData, application: ProductApplication) -> list[Cell]:

@@ -2,7 +2,7 @@ from reportlab.platypus import Flowable
 
 from app.models import Reading, ReadingSource
 from app.reports import theme
-from app.reports.blocks import build_heading
+from app.reports.blocks import build_table_section
 from app.reports.data import ReportData
 from app.reports.formatting import format_count, format_measurement, format_point, format_quantity
 from app.reports.table import Cell, Column, build_table
@@ -43,7 +43,7 @@ def build_readings_section(data: ReportData) -> list[Flowable]:
         description += " A manual reading was typed in."
     if any(reading.is_unstable for reading in readings):
         description += " An unstable reading was saved before the value settled."
-    return [*build_heading("Readings", description), build_table(COLUMNS, rows)]
+    return build_table_section(build_table(COLUMNS, rows), "Readings", description)
 
 
 def format_value(reading: Reading) -> str:

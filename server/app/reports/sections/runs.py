@@ -3,7 +3,7 @@ from reportlab.platypus import Flowable
 from app.exposure.rule import SECONDS_PER_MINUTE
 from app.models import TreatmentRun, TreatmentRunEndReason, TreatmentRunState
 from app.reports import theme
-from app.reports.blocks import build_heading
+from app.reports.blocks import build_table_section
 from app.reports.data import ReportData
 from app.reports.formatting import format_duration, format_measurement, join_parts
 from app.reports.table import Cell, Column, build_table
@@ -28,7 +28,7 @@ def build_runs_section(data: ReportData) -> list[Flowable]:
     if not runs:
         return []
     rows = [build_row(data, run) for run in runs]
-    return [*build_heading("Treatment runs"), build_table(COLUMNS, rows)]
+    return build_table_section(build_table(COLUMNS, rows), "Treatment runs")
 
 
 def build_row(data: ReportData, run: TreatmentRun) -> list[Cell | str]:

@@ -1,7 +1,7 @@
 from reportlab.platypus import Flowable
 
 from app.reports import theme
-from app.reports.blocks import build_heading
+from app.reports.blocks import build_table_section
 from app.reports.data import ReportData
 from app.reports.formatting import format_count, format_date, format_day, format_point_name
 from app.reports.table import Cell, Column, build_table
@@ -50,7 +50,7 @@ def build_point_grid(data: ReportData) -> list[Flowable]:
         f"visits since {first_date}. {worsened_points} got worse."
     )
     columns = list_columns(data, "Point", "Change")
-    return [*build_heading("Trend", description), build_table(columns, rows)]
+    return build_table_section(build_table(columns, rows), "Trend", description)
 
 
 def build_species_totals(data: ReportData) -> list[Flowable]:
@@ -64,5 +64,7 @@ def build_species_totals(data: ReportData) -> list[Flowable]:
     ]
     if not rows:
         return []
-    heading = build_heading("Totals by species", "Number of points with activity at each visit.")
-    return [*heading, build_table(list_columns(data, "Species", "Total"), rows)]
+    description = "Number of points with activity at each visit."
+    return build_table_section(
+        build_table(list_columns(data, "Species", "Total"), rows), "Totals by species", description
+    )
