@@ -101,7 +101,7 @@ const DeviceReadingScreen = ({ route }) => {
         />
         <ClearanceLimitBanner
           workOrderId={workOrderId}
-          readings={measurement.getState().readings}
+          measurement={measurement}
         />
         <MeasurementCard
           measurement={measurement}

@@ -5,6 +5,11 @@ import { listCommandNames } from '../../support/devices';
 import { renderDeviceReading } from '../../support/deviceScreens';
 import { buildPoint, NOW } from '../../support/factories';
 import {
+  buildAeratedOrder,
+  buildFumigatedOrder,
+  buildGasReading,
+} from '../../support/fumigation';
+import {
   advanceTime,
   enterText,
   pressButton,
@@ -86,19 +91,25 @@ test('says "Still rising" for a slow ramp and offers to measure again', async ()
   ).toBeOnTheScreen();
 });
 
-test('warns when a stable value during aeration is above the clearance limit', async () => {
-  const fumigant = { gas: 'PH3', unit: 'ppm', clearanceLimit: 0.3 };
-  const { fakeDevice } = await renderDeviceReading({
-    aerationStartedAt: NOW,
-    productApplications: [{ product: { fumigant }, appliedAt: NOW }],
-  });
+test.each([
+  ['live', 2],
+  ['stable', 10],
+])(
+  'warns when a %s value during aeration is above the clearance limit',
+  async (_, sampleCount) => {
+    const fumigant = { gas: 'PH3', unit: 'ppm', clearanceLimit: 0.3 };
+    const { fakeDevice } = await renderDeviceReading({
+      aerationStartedAt: NOW,
+      productApplications: [{ product: { fumigant }, appliedAt: NOW }],
+    });
 
-  await measureValues(fakeDevice, Array(10).fill(0.304));
+    await measureValues(fakeDevice, Array(sampleCount).fill(0.304));
 
-  expect(
-    screen.getByText('Above the clearance limit of 0.3 ppm.'),
-  ).toBeOnTheScreen();
-});
+    expect(
+      screen.getByText('Above the clearance limit of 0.3 ppm.'),
+    ).toBeOnTheScreen();
+  },
+);
 
 test('saves the last value as unstable after 180 s', async () => {
   const { setConditions, getSnapshot } = await renderDeviceReading();
@@ -164,6 +175,24 @@ test('keeps the result when it cannot be stored', async () => {
   expect(screen.getByText(/Not saved/)).toBeOnTheScreen();
   expect(screen.getByText('12')).toBeOnTheScreen();
 });
+
+test.each([
+  ['refuses', 'before', buildFumigatedOrder, /only for its clearance readings/],
+  ['saves', 'after', buildAeratedOrder, /^Saved on/],
+])(
+  '%s the 801st reading %s aeration',
+  async (_result, _time, buildOrder, expectedText) => {
+    const readings = Array.from({ length: 800 }, () =>
+      buildGasReading(400, '06:30'),
+    );
+    const { fakeDevice } = await renderDeviceReading(buildOrder({ readings }));
+    await measureValues(fakeDevice, Array(10).fill(0.1));
+
+    await pressButton('Save');
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  },
+);
 
 test('saves a typed reading with its instrument', async () => {
   const { getSnapshot } = await renderDeviceReading();

@@ -1,3 +1,4 @@
+import { useSyncExternalStore } from 'react';
 import Banner from '../../../controls/Banner';
 import {
   findLimit,
@@ -7,19 +8,31 @@ import {
 import { formatMeasurement } from '../../../core/quantities';
 import useWorkOrder from '../../../hooks/useWorkOrder';
 
-/** During aeration, keeps a value that is stable from looking safe. */
-const ClearanceLimitBanner = ({ workOrderId, readings }) => {
+function findExceededLimit({ traces, readings }, limits) {
+  const highSample = traces
+    .map(
+      (trace, index) =>
+        readings[index] ?? { ...trace, ...trace.samples.at(-1) },
+    )
+    .find(sample => isAboveLimit(sample, limits));
+  return highSample && findLimit(highSample, limits);
+}
+
+/** Once aeration has begun, warns of a live or final value above the limit. */
+const ClearanceLimitBanner = ({ workOrderId, measurement }) => {
   const workOrder = useWorkOrder(workOrderId, [
     'aerationStartedAt',
     'productApplications',
   ]);
   const limits = listGasLimits(workOrder);
-  const highReading = readings.find(reading => isAboveLimit(reading, limits));
+  const exceededLimit = useSyncExternalStore(measurement.subscribeToState, () =>
+    findExceededLimit(measurement.getState(), limits),
+  );
 
-  if (!workOrder.aerationStartedAt || !highReading) {
+  if (!workOrder.aerationStartedAt || !exceededLimit) {
     return null;
   }
-  const { clearanceLimit, unit } = findLimit(highReading, limits);
+  const { clearanceLimit, unit } = exceededLimit;
   const limitText = formatMeasurement({ value: clearanceLimit, unit });
 
   return (
