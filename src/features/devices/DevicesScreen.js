@@ -7,6 +7,7 @@ import FloatingButton, {
 import Screen from '../../controls/Screen';
 import ScreenScrollView from '../../controls/ScreenScrollView';
 import { sortDevices } from '../../core/devices';
+import { isRunOpen } from '../../core/treatmentRuns';
 import usePairedDevices from '../../hooks/usePairedDevices';
 import useReadOnlyReason from '../../hooks/useReadOnlyReason';
 import useTreatmentType from '../../hooks/useTreatmentType';
@@ -16,12 +17,16 @@ import DeviceCard from './items/DeviceCard';
 
 const DevicesScreen = ({ navigation, route }) => {
   const { workOrderId } = route.params;
-  const devices = sortDevices(
+  const pairedDevices = sortDevices(
     usePairedDevices(),
     useTreatmentType(workOrderId),
   );
   const { treatmentRuns } = useWorkOrder(workOrderId, ['treatmentRuns']);
   const isReadOnly = useReadOnlyReason(workOrderId) !== null;
+  // A unit that still treats a read-only work order must remain stoppable.
+  const hasOpenRun = ({ id }) =>
+    treatmentRuns.some(run => run.deviceId === id && isRunOpen(run));
+  const devices = isReadOnly ? pairedDevices.filter(hasOpenRun) : pairedDevices;
   const scanButtonProps = {
     icon: 'qrcode-scan',
     label: 'Scan QR',
@@ -33,7 +38,7 @@ const DevicesScreen = ({ navigation, route }) => {
       <ScreenScrollView>
         <EmptyState
           icon="bluetooth"
-          title="No devices paired"
+          title={isReadOnly ? 'No treatments' : 'No devices paired'}
           hint={
             isReadOnly
               ? 'No treatment was launched on this order.'

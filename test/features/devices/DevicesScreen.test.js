@@ -83,3 +83,18 @@ test('warns about an open run before Complete', async () => {
     await screen.findByText(/A treatment is still open/),
   ).toBeOnTheScreen();
 });
+
+test.each([
+  ['running', 1],
+  ['finished', 0],
+])(
+  'an order under an expired license with a %s run shows %i device cards',
+  async (state, expectedCount) => {
+    await renderConnectedDevice(TREATMENT_UNIT, buildHeatOrder({}, { state }));
+
+    jest.setSystemTime(new Date('2100-01-01'));
+    await advanceTime(60000);
+
+    expect(screen.queryAllByText('Treatment unit')).toHaveLength(expectedCount);
+  },
+);
