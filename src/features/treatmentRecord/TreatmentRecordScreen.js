@@ -57,7 +57,16 @@ const TreatmentRecordScreen = ({ navigation, route }) => {
                 ? ''
                 : 'Record each product that you apply. It goes into the service report.'
             }
-          />
+          >
+            {workOrder.status === 'completed' && !isReadOnly && (
+              <Button
+                variant="outline"
+                icon="plus"
+                label="Record a product"
+                onPress={handleRecordProduct}
+              />
+            )}
+          </EmptyState>
         )}
         {hasApplications && !isReadOnly && (
           <Button
