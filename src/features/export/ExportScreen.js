@@ -55,7 +55,7 @@ function listPresets(today) {
       lastMonth.startOf('month'),
       lastMonth.endOf('month'),
     ),
-    buildPreset('Last 12 months', date.subtract(1, 'year'), date),
+    buildPreset('12 months', date.subtract(1, 'year'), date),
   ];
 }
 
