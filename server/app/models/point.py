@@ -63,7 +63,7 @@ class Reading(OrderRecord):
     is_unstable: Mapped[bool] = mapped_column(default=False)
     # Set when a stabilized value was still moving.
     trend: Mapped[ReadingTrend | None]
-    taken_at: Mapped[datetime]
+    taken_at: Mapped[datetime] = mapped_column(index=True)
 
 
 class PestEntry(OrderRecord):
@@ -77,4 +77,4 @@ class PestEntry(OrderRecord):
     species: Mapped[str]
     level: Mapped[int]
     note: Mapped[str] = mapped_column(default="")
-    created_at: Mapped[datetime]
+    created_at: Mapped[datetime] = mapped_column(index=True)

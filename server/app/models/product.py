@@ -34,7 +34,7 @@ class ProductApplication(OrderRecord):
     method: Mapped[str]
     treated_site: Mapped[str]
     target_pest: Mapped[str]
-    applied_at: Mapped[datetime]
+    applied_at: Mapped[datetime] = mapped_column(index=True)
     # Null once the applicator is erased and the retention period has ended.
     applicator_name: Mapped[str | None]
     applicator_license_number: Mapped[str | None]

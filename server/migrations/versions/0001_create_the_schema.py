@@ -538,6 +538,12 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("work_order_id", "id", name=op.f("pk_product_applications")),
     )
+    op.create_index(
+        op.f("ix_product_applications_applied_at"),
+        "product_applications",
+        ["applied_at"],
+        unique=False,
+    )
     op.create_table(
         "site_data",
         sa.Column("work_order_id", sa.Uuid(), nullable=False),
@@ -650,6 +656,9 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("work_order_id", "id", name=op.f("pk_pest_entries")),
     )
+    op.create_index(
+        op.f("ix_pest_entries_created_at"), "pest_entries", ["created_at"], unique=False
+    )
     op.create_table(
         "readings",
         sa.Column("work_order_id", sa.Uuid(), nullable=False),
@@ -692,14 +701,18 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("work_order_id", "id", name=op.f("pk_readings")),
     )
+    op.create_index(op.f("ix_readings_taken_at"), "readings", ["taken_at"], unique=False)
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_readings_taken_at"), table_name="readings")
     op.drop_table("readings")
+    op.drop_index(op.f("ix_pest_entries_created_at"), table_name="pest_entries")
     op.drop_table("pest_entries")
     op.drop_table("treatment_runs")
     op.drop_table("tombstones")
     op.drop_table("site_data")
+    op.drop_index(op.f("ix_product_applications_applied_at"), table_name="product_applications")
     op.drop_table("product_applications")
     op.drop_table("plans")
     op.drop_index(op.f("ix_photos_storage_key"), table_name="photos")
