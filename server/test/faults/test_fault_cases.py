@@ -85,6 +85,21 @@ async def test_non_atomic_write_leaves_one_row_after_three_failures(
     assert len((await technician_client.get_snapshot(work_order))["points"]) == 1
 
 
+async def test_follow_up_retried_after_a_failed_commit_creates_one_visit(
+    coordinator_client, completed_work_order, session
+):
+    payload = {"id": generate_id(), "scheduledAt": "2027-02-01T09:00:00Z"}
+    mutation = build_mutation("workOrder.scheduleFollowUp", completed_work_order, payload=payload)
+    async with fail_mutation_log_inserts(session, timing="DEFERRED"):
+        results = await coordinator_client.push_mutations(mutation)
+
+    results += await coordinator_client.push_mutations(mutation)
+
+    trend = await coordinator_client.get_json(f"/work-orders/{completed_work_order['id']}/trend")
+    assert list_status_codes(results) == [500, 200]
+    assert [visit["id"] for visit in trend["openVisits"]] == [payload["id"]]
+
+
 async def test_push_is_not_acknowledged_before_commit(technician_client, work_order, session):
     async with fail_mutation_log_inserts(session, timing="DEFERRED"):
         results = await technician_client.push_mutations(build_point_create(work_order))
