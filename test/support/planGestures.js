@@ -8,7 +8,7 @@ import { buildPlan, buildWorkOrder, TYPE_WITH_PLAN } from './factories';
 import { advanceTime, renderWorkOrder } from './renderApp';
 
 // On this canvas the 20 × 15 m plan of buildPlan is fitted at ORIGIN with PIXELS_PER_METER.
-const CANVAS = { width: 464, height: 460 };
+const CANVAS = { width: 464, height: 508 };
 const ORIGIN = { x: 32, y: 24 };
 const PIXELS_PER_METER = 20;
 const FRAME_DURATION_MS = 17;

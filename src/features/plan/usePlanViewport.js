@@ -8,7 +8,10 @@ import {
   zoomViewport,
 } from '../../core/planViewport';
 import { SPACING } from '../../themes/tokens';
-import { BUTTON_COLUMN_HEIGHT, BUTTON_PITCH } from './canvas/CanvasButtons';
+import {
+  BUTTON_COLUMN_HEIGHT,
+  BUTTON_COLUMN_WIDTH,
+} from './canvas/CanvasButtons';
 
 const UNMEASURED_CANVAS = { width: 0, height: 0 };
 // Half an edge label, which is centered on the plan's border at most.
@@ -16,20 +19,21 @@ const MARGIN_X = SPACING.xxl;
 const MARGIN_Y = SPACING.xl;
 const REVEAL_MARGIN = SPACING.md;
 
-/** Fits the plan above the canvas buttons or beside them, whichever shows it larger. */
+/** Fits the plan above the canvas buttons or between them, whichever shows it larger. */
 function fitClearOfButtons(size, canvas) {
-  const margins = { left: MARGIN_X, top: MARGIN_Y };
   const above = fitViewport(size, canvas, {
-    ...margins,
+    left: MARGIN_X,
+    top: MARGIN_Y,
     right: MARGIN_X,
     bottom: MARGIN_Y + BUTTON_COLUMN_HEIGHT,
   });
-  const beside = fitViewport(size, canvas, {
-    ...margins,
-    right: MARGIN_X + BUTTON_PITCH,
-    bottom: MARGIN_Y + BUTTON_PITCH,
+  const between = fitViewport(size, canvas, {
+    left: BUTTON_COLUMN_WIDTH + SPACING.md,
+    top: MARGIN_Y,
+    right: BUTTON_COLUMN_WIDTH + SPACING.md,
+    bottom: MARGIN_Y,
   });
-  return above.scale > beside.scale ? above : beside;
+  return above.scale > between.scale ? above : between;
 }
 
 function isFitted(viewport) {

@@ -1,3 +1,4 @@
+import { DOUBLE_TAP_TIMEOUT_MS } from '../../../src/controls/DoubleTapGuard';
 import { MAX_POINT_COUNT } from '../../../src/core/limits';
 import { buildPoint } from '../../support/factories';
 import {
@@ -8,6 +9,7 @@ import {
   startPan,
   startPinch,
 } from '../../support/planGestures';
+import { advanceTime } from '../../support/renderApp';
 
 const mockHandleCommit = jest.fn();
 const mockRenderMarker = jest.fn(() => null);
@@ -47,7 +49,7 @@ test.each([
   {
     name: 'pinch',
     startGesture: () => startPinch(getLocation(10, 10)),
-    buildEvent: frame => ({ scale: 1 - frame / 20 }),
+    buildEvent: frame => ({ scale: 1 + frame / 20 }),
   },
   {
     name: 'drag',
@@ -58,6 +60,7 @@ test.each([
   'a $name with 200 points causes no React commit',
   async ({ startGesture, buildEvent }) => {
     await renderPlan({ points: POINTS });
+    await advanceTime(DOUBLE_TAP_TIMEOUT_MS);
     expect(mockHandleCommit).toHaveBeenCalled();
     mockHandleCommit.mockClear();
 

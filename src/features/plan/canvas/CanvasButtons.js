@@ -4,11 +4,12 @@ import IconButton from '../../../controls/IconButton';
 import { RADII, SIZES, SPACING } from '../../../themes/tokens';
 
 const ZOOM_FACTOR = 1.6;
-export const BUTTON_PITCH = SIZES.touchTarget + SPACING.sm;
-export const BUTTON_COLUMN_HEIGHT = 2 * BUTTON_PITCH;
-export const BUTTON_ROW_WIDTH = 4 * BUTTON_PITCH;
+const SCALE_BAR_HEIGHT = 36;
+export const BUTTON_COLUMN_WIDTH = SPACING.sm + SIZES.touchTarget;
+export const BUTTON_COLUMN_HEIGHT =
+  SPACING.sm + 3 * SIZES.touchTarget + 2 * SPACING.xs;
 
-/** Round buttons in the canvas's bottom right corner. */
+/** A column in each bottom corner, which leaves a short canvas its whole height for the plan. */
 const CanvasButtons = ({
   isReadOnly,
   canUndo,
@@ -21,28 +22,30 @@ const CanvasButtons = ({
 
   return (
     <>
-      {!isReadOnly && (
-        <IconButton
-          icon="undo"
-          label="Undo"
-          disabled={!canUndo}
-          style={[styles.button, styles.undo]}
-          onPress={onUndo}
-        />
-      )}
-      <View style={styles.row}>
-        <IconButton
-          icon="minus"
-          label="Zoom out"
-          style={styles.button}
-          onPress={() => onZoom(1 / ZOOM_FACTOR)}
-        />
+      <View style={[styles.column, styles.leftColumn]}>
         <IconButton
           icon="plus"
           label="Zoom in"
           style={styles.button}
           onPress={() => onZoom(ZOOM_FACTOR)}
         />
+        <IconButton
+          icon="minus"
+          label="Zoom out"
+          style={styles.button}
+          onPress={() => onZoom(1 / ZOOM_FACTOR)}
+        />
+      </View>
+      <View style={[styles.column, styles.rightColumn]}>
+        {!isReadOnly && (
+          <IconButton
+            icon="undo"
+            label="Undo"
+            disabled={!canUndo}
+            style={styles.button}
+            onPress={onUndo}
+          />
+        )}
         <IconButton
           icon="fit-to-screen-outline"
           label="Fit the plan"
@@ -61,18 +64,9 @@ const CanvasButtons = ({
 };
 
 const useStyles = makeStyles(({ colors }) => ({
-  undo: {
-    position: 'absolute',
-    right: SPACING.sm,
-    bottom: SPACING.sm + BUTTON_PITCH,
-  },
-  row: {
-    position: 'absolute',
-    right: SPACING.sm,
-    bottom: SPACING.sm,
-    flexDirection: 'row',
-    gap: SPACING.sm,
-  },
+  column: { position: 'absolute', gap: SPACING.xs },
+  leftColumn: { left: SPACING.sm, bottom: SPACING.sm + SCALE_BAR_HEIGHT },
+  rightColumn: { right: SPACING.sm, bottom: SPACING.sm },
   button: {
     borderRadius: RADII.round,
     borderWidth: 1,

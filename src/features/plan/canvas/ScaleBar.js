@@ -8,14 +8,10 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 import AppText from '../../../controls/AppText';
 import { getScaleBarLengthM } from '../../../core/planGrid';
-import { clampValue } from '../../../core/planViewport';
 import { MAX_BAR_FONT_SCALE, SPACING } from '../../../themes/tokens';
 import { formatLength } from '../planText';
-import { BUTTON_ROW_WIDTH } from './CanvasButtons';
 
-const NARROW_WIDTH_PX = 64;
-const FULL_WIDTH_PX = 128;
-const RESERVED_WIDTH_PX = BUTTON_ROW_WIDTH + SPACING.xl;
+const MAX_WIDTH_PX = 80;
 
 /** Re-renders only when the zoom reaches the next round length. */
 const ScaleBar = ({ viewport }) => {
@@ -26,15 +22,7 @@ const ScaleBar = ({ viewport }) => {
   }));
 
   useAnimatedReaction(
-    () => {
-      const { scale, canvas } = viewport.get();
-      const maxWidthPx = clampValue(
-        canvas.width - RESERVED_WIDTH_PX,
-        NARROW_WIDTH_PX,
-        FULL_WIDTH_PX,
-      );
-      return getScaleBarLengthM(scale, maxWidthPx);
-    },
+    () => getScaleBarLengthM(viewport.get().scale, MAX_WIDTH_PX),
     (newLengthM, previousLengthM) => {
       if (newLengthM !== previousLengthM) {
         scheduleOnRN(setLengthM, newLengthM);

@@ -64,7 +64,6 @@ const PlanEditor = ({ workOrder, isReadOnly }) => {
       )}
       <View style={styles.container}>
         <PlanCanvas isSelfCrossing={isSelfCrossing} {...planProps} />
-        <SavedNotice saveCount={actions.saveCount} />
         <CanvasButtons
           isReadOnly={isReadOnly}
           canUndo={actions.canUndo}
@@ -73,6 +72,7 @@ const PlanEditor = ({ workOrder, isReadOnly }) => {
           onZoom={view.zoomPlan}
           onOpenOptions={() => setIsOptionsSheetOpen(true)}
         />
+        <SavedNotice saveCount={actions.saveCount} />
       </View>
       <EditorPanel
         isLegendVisible={isLegendVisible}

@@ -32,7 +32,7 @@ const HintPanel = ({ title, hint, actionLabel, onAction }) => {
   );
 };
 
-/** Chooses the panel for the mode and the selection. One with buttons replaces the action bar. */
+/** Chooses the panel for the mode and the selection. During an edit it replaces the action bar. */
 const EditorPanel = ({
   workOrderId,
   editor,
@@ -45,7 +45,7 @@ const EditorPanel = ({
   const { mode, selectedId, selectedItem, pointToPlace, unplacedPoints } =
     editor;
   const summary = summaries.find(({ point }) => point.id === selectedId);
-  const isActionBarHidden = mode === 'outline' || Boolean(selectedItem);
+  const isActionBarHidden = mode !== 'select' || Boolean(selectedItem);
   const [handleDeleteVertex] = useAction(() => {
     editor.clearSelection();
     return editor.actions.deleteVertex(selectedItem.vertexIndex);

@@ -1,5 +1,6 @@
 import { makeStyles } from '@rneui/themed';
 import { ScrollView } from 'react-native';
+import DoubleTapGuard from '../../../controls/DoubleTapGuard';
 import { SPACING } from '../../../themes/tokens';
 
 /** The strip under the canvas. With large text it scrolls, so that the canvas keeps its room. */
@@ -13,6 +14,8 @@ const Panel = ({ children }) => {
       contentContainerStyle={styles.content}
     >
       {children}
+      {/* A panel appears in the position of the button that closed the previous one. */}
+      <DoubleTapGuard />
     </ScrollView>
   );
 };
