@@ -63,6 +63,18 @@ export function calculateDistanceM(start, end, { widthM, heightM }) {
   return Math.hypot((end.x - start.x) * widthM, (end.y - start.y) * heightM);
 }
 
+/** Returns the median distance to the nearest other position, or Infinity for fewer than two. */
+export function calculateMedianSpacingM(positions, size) {
+  const calculateSpacingM = position =>
+    Math.min(
+      ...positions
+        .filter(other => other !== position)
+        .map(other => calculateDistanceM(position, other, size)),
+    );
+  const spacingsM = positions.map(calculateSpacingM).sort((a, b) => a - b);
+  return spacingsM[Math.floor(spacingsM.length / 2)] ?? Infinity;
+}
+
 /** Returns whether two edges that are not neighbors cross or touch. */
 export function isOutlineSelfCrossing(outline) {
   const edges = listEdges(outline).filter(

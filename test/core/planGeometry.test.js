@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import {
   buildCircleOutline,
   calculateDistanceM,
+  calculateMedianSpacingM,
   calculateOutlineArea,
   canFitPositions,
   convertPosition,
@@ -137,4 +138,15 @@ test('converting positions that fit another size keeps their distance', () => {
       );
     },
   );
+});
+
+test.each([
+  ['no position', [], Infinity],
+  ['one position', [0], Infinity],
+  ['evenly spaced positions', [0, 0.5, 1], 5],
+  ['one close pair among five', [0, 0.01, 0.5, 0.75, 1], 2.5],
+])('calculates the median spacing of %s', (_name, xValues, expected) => {
+  const positions = xValues.map(x => ({ x, y: 0 }));
+
+  expect(calculateMedianSpacingM(positions, SIZE)).toBe(expected);
 });

@@ -40,7 +40,7 @@ const DragReadout = ({ viewport, dragPositions, vertices }) => {
     <Animated.View style={[styles.pill, animatedStyle]}>
       <AnimatedTextInput
         readOnly
-        tabIndex={-1}
+        aria-disabled
         allowFontScaling={false}
         animatedProps={animatedProps}
         style={styles.text}

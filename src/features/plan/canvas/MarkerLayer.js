@@ -6,14 +6,18 @@ import Animated, {
 } from 'react-native-reanimated';
 import {
   calculateDistanceM,
+  calculateMedianSpacingM,
   getMidpoint,
   hasPosition,
   listEdges,
 } from '../../../core/planGeometry';
+import { clampValue } from '../../../core/planViewport';
 import { OPACITY } from '../../../themes/tokens';
 import EdgeLabel from './EdgeLabel';
-import PlanPoint from './PlanPoint';
+import PlanPoint, { MARKER_SIZE } from './PlanPoint';
 import VertexHandle from './VertexHandle';
+
+const MIN_MARKER_SCALE = 0.3;
 
 /**
  * Everything that keeps its size on screen. A pan moves this one view; its children follow only
@@ -38,6 +42,18 @@ const MarkerLayer = ({
   const layer = useMemo(
     () => ({ scale, widthPx, heightPx, dragPositions }),
     [scale, widthPx, heightPx, dragPositions],
+  );
+  const spacingM = useMemo(
+    () =>
+      calculateMedianSpacingM(
+        summaries.map(({ point }) => point).filter(hasPosition),
+        plan,
+      ),
+    [summaries, plan],
+  );
+  // Markers shrink at a zoom at which most of them would overlap.
+  const markerScale = useDerivedValue(() =>
+    clampValue((spacingM * scale.get()) / MARKER_SIZE, MIN_MARKER_SCALE, 1),
   );
   const animatedStyle = useAnimatedStyle(() => ({
     transform: [
@@ -77,6 +93,7 @@ const MarkerLayer = ({
               level={level}
               isChecked={isChecked}
               isSelected={point.id === selectedId}
+              itemScale={point.id === selectedId ? undefined : markerScale}
               layer={layer}
             />
           ))}

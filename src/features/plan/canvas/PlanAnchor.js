@@ -7,8 +7,8 @@ import Animated, {
 // Large enough for the widest label.
 const ANCHOR_SIZE = 96;
 
-/** Centers `children` on a position, at their own size whatever the zoom. */
-const PlanAnchor = ({ id, x, y, layer, children }) => {
+/** Centers `children` on a position. Only the shared value `itemScale` changes their size. */
+const PlanAnchor = ({ id, x, y, layer, itemScale, children }) => {
   const { widthPx, heightPx, dragPositions } = layer;
   // Stays undefined while another item is dragged, so that a drag updates one view.
   const dragPosition = useDerivedValue(() => dragPositions.get()[id]);
@@ -18,6 +18,7 @@ const PlanAnchor = ({ id, x, y, layer, children }) => {
       transform: [
         { translateX: position.x * widthPx.get() },
         { translateY: position.y * heightPx.get() },
+        { scale: itemScale?.get() ?? 1 },
       ],
     };
   });

@@ -3,7 +3,7 @@ import PointMarker from '../../../components/PointMarker';
 import PlanAnchor from './PlanAnchor';
 import SelectionHalo from './SelectionHalo';
 
-const MARKER_SIZE = 32;
+export const MARKER_SIZE = 32;
 
 const PlanPoint = ({
   number,
