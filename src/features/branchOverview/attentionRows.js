@@ -1,6 +1,6 @@
 import { formatDate } from '../../utils/dates';
 import { formatNumber } from '../../utils/numbers';
-import { formatCount } from '../../utils/text';
+import { formatCount, joinDetails } from '../../utils/text';
 
 // The server stops counting here.
 const MAX_COUNT = 1000;
@@ -18,7 +18,7 @@ const ATTENTION_KINDS = {
     labels: ['site may be under gas', 'sites may be under gas'],
   },
   problem_reported: {
-    icon: 'message-alert-outline',
+    icon: 'flag-outline',
     tone: 'danger',
     labels: ['problem reported', 'problems reported'],
   },
@@ -64,15 +64,23 @@ function describeExamples({ count, examples }, fieldName) {
 function buildOrdersRow(summary) {
   const { kind, count, examples } = summary;
   const { icon, tone, labels } = ATTENTION_KINDS[kind];
+  const row = { icon, tone, title: formatCappedCount(count, ...labels) };
+  if (count === 1) {
+    const [{ id, code, clientName }] = examples;
+    return {
+      ...row,
+      subtitle: joinDetails([code, clientName]),
+      routeName: 'WorkOrder',
+      params: { workOrderId: id },
+    };
+  }
   return {
-    icon,
-    tone,
-    title: formatCappedCount(count, ...labels),
+    ...row,
     subtitle:
       kind === 'overdue'
         ? `Oldest from ${formatDate(examples[0].scheduledAt)}`
         : describeExamples(summary, 'code'),
-    tabName: 'Orders',
+    routeName: 'Orders',
     params: { category: kind },
   };
 }
@@ -89,7 +97,7 @@ function buildLicensesRow(summary) {
       'licenses expire soon',
     ),
     subtitle: summary.count === 1 ? `${numbers}, on ${expiryDate}` : numbers,
-    tabName: 'Licenses',
+    routeName: 'Licenses',
     params: { category: 'expiring' },
   };
 }
@@ -104,7 +112,7 @@ function buildDeletionRequestsRow(summary) {
       'data deletion requests',
     ),
     subtitle: describeExamples(summary, 'userName'),
-    tabName: 'Team',
+    routeName: 'Team',
   };
 }
 

@@ -27,13 +27,14 @@ test('an attention row lists only its orders, whatever was searched before', asy
         clientName: 'Late client',
         scheduledAt: '2027-01-05T09:00:00Z',
       }),
+      buildWorkOrder({ scheduledAt: '2027-01-06T09:00:00Z' }),
       buildWorkOrder({ clientName: 'Current client' }),
     ],
   });
   await enterText('Search code, client or address', 'current');
   await openTab('Overview');
 
-  await pressButton(/1 order overdue/);
+  await pressButton(/2 orders overdue/);
 
   expect(await screen.findByText('Late client')).toBeOnTheScreen();
   expect(screen.queryByText('Current client')).not.toBeOnTheScreen();

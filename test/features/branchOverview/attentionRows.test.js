@@ -3,7 +3,7 @@ import { buildOrderQuery } from '../../../src/features/branchOrders/orderFilters
 import { listAttentionRows } from '../../../src/features/branchOverview/attentionRows';
 import { buildWorkOrder } from '../../support/factories';
 
-function buildOverview(kind, count = 1) {
+function buildOverview(kind, count = 2) {
   return {
     attention: [{ kind, count, examples: [buildWorkOrder()] }],
     expiringLicenses: { count: 0 },
@@ -25,4 +25,15 @@ test('marks a count that the server capped', () => {
   const [row] = listAttentionRows(buildOverview('overdue', 1000));
 
   expect(row.title).toBe('1,000+ orders overdue');
+});
+
+test('a row of one order opens that order', () => {
+  const overview = buildOverview('problem_reported', 1);
+
+  const [row] = listAttentionRows(overview);
+
+  expect(row).toMatchObject({
+    routeName: 'WorkOrder',
+    params: { workOrderId: overview.attention[0].examples[0].id },
+  });
 });

@@ -240,3 +240,18 @@ test('requires the instrument of a typed reading', async () => {
 
   expect(screen.getByText(/Name the instrument/)).toBeOnTheScreen();
 });
+
+test('starts a typed reading with the instrument of the last one', async () => {
+  await renderDeviceReading();
+  await pressButton('Type a reading');
+  await enterText('Value', '0.25');
+  await enterText('Instrument', 'Detector tube');
+  await pressButton('Save and next point');
+  await pressButton('Close');
+
+  await pressButton('Type a reading');
+
+  expect(screen.getByLabelText('Instrument')).toHaveDisplayValue(
+    'Detector tube',
+  );
+});

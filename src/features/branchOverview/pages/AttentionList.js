@@ -14,13 +14,13 @@ const AttentionList = ({ overview, onOpen }) => {
     <>
       <SectionTitle>Needs attention</SectionTitle>
       <RowCard>
-        {rows.map(({ icon, tone, title, subtitle, tabName, params }) => (
+        {rows.map(({ icon, tone, title, subtitle, routeName, params }) => (
           <ListRow
             key={title}
             leading={<IconBadge icon={icon} tone={tone} />}
             title={title}
             subtitle={subtitle}
-            onPress={() => onOpen(tabName, params)}
+            onPress={() => onOpen(routeName, params)}
           />
         ))}
         {rows.length === 0 && (

@@ -6,21 +6,21 @@ import SectionTitle from '../../../controls/SectionTitle';
 const STEPS = [
   {
     name: 'hasInvitedUser',
-    icon: 'numeric-1',
+    icon: 'account-plus-outline',
     title: 'Invite a technician',
     subtitle: 'They sign in with their e-mail.',
     routeName: 'InviteForm',
   },
   {
     name: 'hasLicense',
-    icon: 'numeric-2',
+    icon: 'card-account-details-outline',
     title: 'Add their license',
     subtitle: 'Every order is carried out under one.',
     routeName: 'LicenseForm',
   },
   {
     name: 'hasWorkOrder',
-    icon: 'numeric-3',
+    icon: 'clipboard-plus-outline',
     title: 'Create the first order',
     subtitle: 'It appears on their phone.',
     routeName: 'WorkOrderForm',

@@ -8,6 +8,7 @@ import Sheet from '../../../controls/Sheet';
 import { parseDecimalField } from '../../../core/decimalRules';
 import { MAX_INSTRUMENT_LENGTH } from '../../../core/limits';
 import { formatPointName } from '../../../core/points';
+import { sortReadingsByTime } from '../../../core/quantities';
 import { buildTextRules } from '../../../core/textRules';
 import useAction from '../../../hooks/useAction';
 import useSession from '../../../hooks/useSession';
@@ -21,6 +22,11 @@ const INSTRUMENT_RULES = buildTextRules({
   maxLength: MAX_INSTRUMENT_LENGTH,
   requiredMessage: 'Name the instrument that you read this from.',
 });
+
+function findLastInstrument(readings) {
+  const manualReadings = readings.filter(({ source }) => source === 'manual');
+  return sortReadingsByTime(manualReadings).at(-1)?.instrument ?? '';
+}
 
 /** A typed reading. After "Save and next point" it stays open, with the same instrument. */
 const ManualReadingSheet = ({
@@ -44,7 +50,7 @@ const ManualReadingSheet = ({
     defaultValues: {
       quantityKey: options[0].value,
       valueText: '',
-      instrument: '',
+      instrument: findLastInstrument(workOrder.readings),
     },
   });
   const quantityKey = useWatch({ control, name: 'quantityKey' });
@@ -89,6 +95,7 @@ const ManualReadingSheet = ({
         options={options}
       />
       <FormDecimalField
+        autoFocus
         control={control}
         name="valueText"
         label="Value"
