@@ -80,6 +80,7 @@ async def create_demo_branch(
     coordinator, technician, colleague, *_ = await create_accounts(session, now)
     treatment_types = await session.scalars(select(TreatmentType))
     type_ids = {treatment_type.name: treatment_type.id for treatment_type in treatment_types}
+    technician.last_synced_at = colleague.last_synced_at = now
     branch = DemoBranch(session, media_storage, now, coordinator, technician, colleague, type_ids)
 
     await branch.add_license(technician, "Fumigation", "FUM-20418", valid_days=631)
