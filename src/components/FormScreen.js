@@ -26,7 +26,11 @@ const FormScreen = ({
 
   return (
     <Screen>
-      <ScreenHeader title={title} subtitle={subtitle} />
+      <ScreenHeader
+        title={title}
+        subtitle={subtitle}
+        isOfflineBannerHidden={isOnlineOnly}
+      />
       <ScreenScrollView contentStyle={styles.content}>
         {children}
       </ScreenScrollView>

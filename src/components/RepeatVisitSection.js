@@ -117,7 +117,7 @@ const RepeatVisitSection = ({ workOrderId }) => {
         {canSchedule && history.isLoadingError && (
           <ListRow
             leading={<IconBadge icon="cloud-alert-outline" tone="warning" />}
-            title="Scheduled visits did not load"
+            title="Scheduled visits could not be loaded"
             subtitle={getErrorMessage(history.error)}
             trailing={<Icon name="refresh" />}
             onPress={() => history.refetch()}

@@ -3,8 +3,11 @@ import Header from '../controls/Header';
 import SyncBanner from './SyncBanner';
 import SyncIndicator from './SyncIndicator';
 
-/** The header of a pushed screen: Back, the titles, and the state of sync. */
-const ScreenHeader = ({ title, subtitle }) => {
+/**
+ * The header of a pushed screen: Back, the titles, and the state of sync. A screen that shows a
+ * banner of its own sets `isOfflineBannerHidden`; the sync indicator still shows the connection.
+ */
+const ScreenHeader = ({ title, subtitle, isOfflineBannerHidden }) => {
   const navigation = useNavigation();
 
   return (
@@ -15,7 +18,7 @@ const ScreenHeader = ({ title, subtitle }) => {
         trailing={<SyncIndicator />}
         onBack={() => navigation.goBack()}
       />
-      <SyncBanner />
+      <SyncBanner isOfflineBannerHidden={isOfflineBannerHidden} />
     </>
   );
 };

@@ -20,7 +20,7 @@ function getOfflineMessage(unsentCount) {
 }
 
 /** Appears under a header when sync needs a sign-in, a connection or the user's attention. */
-const SyncBanner = ({ isInline }) => {
+const SyncBanner = ({ isInline, isOfflineBannerHidden }) => {
   const navigation = useNavigation();
   const isOnline = useSelector(state => state.sync.isOnline);
   const isSignInRequired = useSelector(state => state.sync.isSignInRequired);
@@ -39,7 +39,7 @@ const SyncBanner = ({ isInline }) => {
       />
     );
   }
-  if (!isOnline) {
+  if (!isOnline && !isOfflineBannerHidden) {
     return (
       <Banner
         isInline={isInline}

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import useColors from '../hooks/styles/useColors';
-import { RADII, SIZES, SPACING } from '../themes/tokens';
+import { MAX_BAR_FONT_SCALE, RADII, SIZES, SPACING } from '../themes/tokens';
 import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
@@ -19,6 +19,10 @@ const Banner = ({
   isInline = false,
 }) => {
   const colors = useColors();
+  const textProps = {
+    color: tone,
+    maxFontSizeMultiplier: isInline ? undefined : MAX_BAR_FONT_SCALE,
+  };
 
   return (
     <View
@@ -30,15 +34,15 @@ const Banner = ({
       ]}
     >
       <Icon name={icon} color={tone} size={SIZES.iconMedium} />
-      <AppText variant="label" color={tone} style={styles.message}>
+      <AppText variant="label" style={styles.message} {...textProps}>
         {message}
       </AppText>
       {actionLabel && (
         <Touchable style={styles.action} onPress={onAction}>
           <AppText
             variant="labelStrong"
-            color={tone}
             style={styles.actionLabel}
+            {...textProps}
           >
             {actionLabel}
           </AppText>

@@ -15,7 +15,7 @@ const ButtonRow = ({ children }) => (
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  cell: { flexGrow: 1, flexShrink: 1 },
+  cell: { flexGrow: 1, flexShrink: 1, justifyContent: 'center' },
 });
 
 export default ButtonRow;

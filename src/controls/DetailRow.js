@@ -2,12 +2,13 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../themes/tokens';
 import AppText from './AppText';
 
+/** `value` moves under `label` when both do not fit on one line. */
 const DetailRow = ({ label, value }) => (
   <View style={styles.row}>
-    <AppText variant="secondary" color="textSecondary" style={styles.label}>
+    <AppText variant="secondary" color="textSecondary">
       {label}
     </AppText>
-    <AppText selectable variant="bodyMedium" style={styles.value}>
+    <AppText selectable variant="bodyMedium">
       {value}
     </AppText>
   </View>
@@ -16,12 +17,12 @@ const DetailRow = ({ label, value }) => (
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
-    alignItems: 'baseline',
-    gap: SPACING.lg,
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.lg,
     paddingVertical: SPACING.md,
   },
-  label: { maxWidth: '45%' },
-  value: { flex: 1, textAlign: 'right' },
 });
 
 export default DetailRow;

@@ -28,7 +28,8 @@ export default class ErrorBoundary extends Component {
             hint="Your saved work is safe on this phone."
           >
             <Button
-              label="Try again"
+              icon="refresh"
+              label="Retry"
               onPress={() => this.setState({ hasError: false })}
             />
           </EmptyState>

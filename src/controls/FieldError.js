@@ -10,6 +10,7 @@ const FieldError = ({ message }) => {
   return (
     <View accessible role="alert" style={styles.row}>
       <Icon
+        allowFontScaling
         name="alert-circle"
         color="danger"
         size={SIZES.iconSmall}

@@ -3,7 +3,12 @@ import useColors from '../hooks/styles/useColors';
 import { SIZES } from '../themes/tokens';
 
 /** A decorative icon. `color` is a key of the palette. */
-const Icon = ({ name, color = 'textSecondary', size = SIZES.icon, style }) => {
+const Icon = ({
+  name,
+  color = 'textSecondary',
+  size = SIZES.icon,
+  ...textProps
+}) => {
   const colors = useColors();
 
   return (
@@ -12,7 +17,7 @@ const Icon = ({ name, color = 'textSecondary', size = SIZES.icon, style }) => {
       name={name}
       color={colors[color]}
       size={size}
-      style={style}
+      {...textProps}
     />
   );
 };

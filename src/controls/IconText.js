@@ -7,6 +7,7 @@ import Icon from './Icon';
 const IconText = ({ icon, color = 'textSecondary', children }) => (
   <View style={styles.row}>
     <Icon
+      allowFontScaling
       name={icon}
       color={color}
       size={SIZES.iconSmall}
@@ -21,7 +22,7 @@ const IconText = ({ icon, color = 'textSecondary', children }) => (
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.sm },
   icon: { lineHeight: TYPOGRAPHY.secondary.lineHeight },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 0 },
 });
 
 export default IconText;

@@ -3,7 +3,7 @@ import { TextInput, View } from 'react-native';
 import { MAX_NAME_LENGTH } from '../core/limits';
 import useColors from '../hooks/styles/useColors';
 import useFieldStyles from '../hooks/styles/useFieldStyles';
-import { RADII, SPACING } from '../themes/tokens';
+import { MAX_BAR_FONT_SCALE, RADII, SPACING } from '../themes/tokens';
 import Icon from './Icon';
 import IconButton from './IconButton';
 
@@ -20,6 +20,7 @@ const SearchField = ({ placeholder, value, onChangeText }) => {
         aria-label={placeholder}
         autoCapitalize="none"
         autoCorrect={false}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         maxLength={MAX_NAME_LENGTH}
         placeholder={placeholder}
         placeholderTextColor={colors.textSecondary}

@@ -1,16 +1,28 @@
 import { makeStyles } from '@rneui/themed';
+import { useState } from 'react';
 import { View } from 'react-native';
-import { RADII, SIZES, SPACING } from '../themes/tokens';
+import { MAX_BAR_FONT_SCALE, RADII, SIZES, SPACING } from '../themes/tokens';
 import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
+const MIN_SEGMENT_WIDTH_WITH_ICON = 108;
+
 /** @param {{ label: string, options: { value: string, label: string, icon?: string }[] }} props */
 const SegmentedControl = ({ label, options, value, disabled, onChange }) => {
   const styles = useStyles();
+  const [hasIcons, setHasIcons] = useState(true);
+
+  const handleLayout = ({ nativeEvent: { layout } }) =>
+    setHasIcons(layout.width / options.length >= MIN_SEGMENT_WIDTH_WITH_ICON);
 
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={styles.track}
+      onLayout={handleLayout}
+    >
       {options.map(option => {
         const isSelected = option.value === value;
         const color = isSelected ? 'primary' : 'textSecondary';
@@ -24,10 +36,15 @@ const SegmentedControl = ({ label, options, value, disabled, onChange }) => {
             onPress={() => onChange(option.value)}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
-              {option.icon && (
+              {hasIcons && option.icon && (
                 <Icon name={option.icon} color={color} size={SIZES.iconSmall} />
               )}
-              <AppText variant="labelStrong" color={color} style={styles.label}>
+              <AppText
+                variant="labelStrong"
+                color={color}
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                style={styles.label}
+              >
                 {option.label}
               </AppText>
             </View>
@@ -44,12 +61,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: RADII.card,
     backgroundColor: colors.neutralTint,
   },
-  target: {
-    flexGrow: 1,
-    flexShrink: 1,
-    minHeight: SIZES.touchTarget,
-    padding: SPACING.xs,
-  },
+  target: { flex: 1, minHeight: SIZES.touchTarget, padding: SPACING.xs },
   segment: {
     flexGrow: 1,
     flexDirection: 'row',

@@ -3,7 +3,7 @@ import { useEffect, useRef } from 'react';
 import { Keyboard, TextInput, View } from 'react-native';
 import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
 import { useReducedMotion } from 'react-native-reanimated';
-import { RADII, SIZES, SPACING } from '../themes/tokens';
+import { MAX_BAR_FONT_SCALE, RADII, SIZES, SPACING } from '../themes/tokens';
 import AppText from './AppText';
 import IconButton from './IconButton';
 import Overlay from './Overlay';
@@ -74,11 +74,19 @@ const SheetBody = ({
     >
       <View style={styles.header}>
         <View style={styles.titles}>
-          <AppText role="heading" variant="sheetTitle">
+          <AppText
+            role="heading"
+            variant="sheetTitle"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
             {title}
           </AppText>
           {Boolean(subtitle) && (
-            <AppText variant="secondary" color="textSecondary">
+            <AppText
+              variant="secondary"
+              color="textSecondary"
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            >
               {subtitle}
             </AppText>
           )}

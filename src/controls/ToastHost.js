@@ -20,7 +20,7 @@ const ToastBody = ({ icon, tone, message, isVisible }) => {
     return null;
   }
   return (
-    <View role="alert" style={styles.toast}>
+    <View role="alert" style={[styles.toast, styles[tone]]}>
       <Icon name={icon} color={tone} />
       <AppText variant="label" style={styles.message}>
         {message}
@@ -65,10 +65,10 @@ const useStyles = makeStyles(({ colors }) => ({
     padding: SPACING.md,
     borderRadius: RADII.card,
     borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
     boxShadow: `0 4px 12px ${colors.shadow}`,
   },
+  success: { borderColor: colors.success, backgroundColor: colors.successTint },
+  danger: { borderColor: colors.danger, backgroundColor: colors.dangerTint },
   message: { flex: 1 },
 }));
 

@@ -28,7 +28,7 @@ export const TYPOGRAPHY = {
   tabSelected: { fontFamily: FONTS.bold, fontSize: 12, lineHeight: 16 },
 };
 
-/** How far text in headers and tab bars grows with the system text size. */
+/** How far text in bars that do not scroll grows with the system text size. */
 export const MAX_BAR_FONT_SCALE = 1.2;
 
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };

@@ -31,10 +31,10 @@ test('says that saved work is safe when a screen fails to render', () => {
   ).toBeOnTheScreen();
 });
 
-test('renders the screen again on Try again', () => {
+test('renders the screen again on Retry', () => {
   renderFailingScreen().mockReturnValue(<Text>Recovered</Text>);
 
-  fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
 
   expect(screen.getByText('Recovered')).toBeOnTheScreen();
 });

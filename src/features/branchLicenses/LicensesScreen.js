@@ -50,7 +50,10 @@ const LicensesScreen = ({ navigation, route }) => {
 
   return (
     <Screen>
-      <BranchHeader title="Licenses" subtitle="Tap one to edit or renew it" />
+      <BranchHeader
+        title="Licenses"
+        subtitle={sortedLicenses.length > 0 && 'Tap one to edit or renew it'}
+      />
       <ScreenList
         hasFloatingButton
         data={listMatches(category)}

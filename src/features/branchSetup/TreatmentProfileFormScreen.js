@@ -82,7 +82,7 @@ const TreatmentProfileFormScreen = ({ route }) => {
   return (
     <FormScreen
       isOnlineOnly
-      title={profile ? 'Edit profile' : 'New profile'}
+      title={profile ? 'Edit treatment profile' : 'New treatment profile'}
       control={control}
       submitLabel="Save profile"
       onSubmit={submitForm}

@@ -1,10 +1,10 @@
 import dayjs from 'dayjs';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { getExportSource } from '../../api/documentsApi';
 import ScreenHeader from '../../components/ScreenHeader';
 import BottomBar from '../../controls/BottomBar';
 import Button from '../../controls/Button';
-import Card from '../../controls/Card';
 import ChipRow from '../../controls/ChipRow';
 import DateTimeField from '../../controls/DateTimeField';
 import FilterChip from '../../controls/FilterChip';
@@ -15,6 +15,7 @@ import SelectField from '../../controls/SelectField';
 import useAction from '../../hooks/useAction';
 import useSession from '../../hooks/useSession';
 import useToday from '../../hooks/useToday';
+import { SPACING } from '../../themes/tokens';
 
 const DATE_FORMAT = 'YYYY-MM-DD';
 const EXPORT_OPTIONS = [
@@ -72,45 +73,41 @@ const ExportScreen = () => {
   return (
     <Screen>
       <ScreenHeader title="Export" />
-      <ScreenScrollView>
-        <Card>
-          <SelectField
-            label="Records"
-            options={EXPORT_OPTIONS}
-            value={exportType}
-            hint={
-              EXPORT_OPTIONS.find(option => option.value === exportType).detail
-            }
-            onChange={setExportType}
-          />
-        </Card>
-        <Card>
-          <ChipRow>
-            {presets.map(preset => (
-              <FilterChip
-                key={preset.label}
-                label={preset.label}
-                isSelected={
-                  preset.fromDate === fromDate && preset.toDate === toDate
-                }
-                onPress={() => setRange(preset)}
-              />
-            ))}
-          </ChipRow>
-          <DateTimeField
-            mode="date"
-            label="From"
-            value={fromDate}
-            onChange={date => setRange({ fromDate: date, toDate })}
-          />
-          <DateTimeField
-            mode="date"
-            label="To"
-            value={toDate}
-            error={isReversed && 'Choose a day on or after the first one.'}
-            onChange={date => setRange({ fromDate, toDate: date })}
-          />
-        </Card>
+      <ScreenScrollView contentStyle={styles.content}>
+        <SelectField
+          label="Records"
+          options={EXPORT_OPTIONS}
+          value={exportType}
+          hint={
+            EXPORT_OPTIONS.find(option => option.value === exportType).detail
+          }
+          onChange={setExportType}
+        />
+        <ChipRow>
+          {presets.map(preset => (
+            <FilterChip
+              key={preset.label}
+              label={preset.label}
+              isSelected={
+                preset.fromDate === fromDate && preset.toDate === toDate
+              }
+              onPress={() => setRange(preset)}
+            />
+          ))}
+        </ChipRow>
+        <DateTimeField
+          mode="date"
+          label="From"
+          value={fromDate}
+          onChange={date => setRange({ fromDate: date, toDate })}
+        />
+        <DateTimeField
+          mode="date"
+          label="To"
+          value={toDate}
+          error={isReversed && 'Choose a day on or after the first one.'}
+          onChange={date => setRange({ fromDate, toDate: date })}
+        />
         <IconText icon="file-table-outline">
           The file opens in any spreadsheet. Both days are included, in the
           branch’s time zone. Exporting needs a connection.
@@ -128,5 +125,7 @@ const ExportScreen = () => {
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({ content: { gap: SPACING.lg } });
 
 export default ExportScreen;

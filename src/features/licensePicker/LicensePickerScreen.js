@@ -11,7 +11,7 @@ import Screen from '../../controls/Screen';
 import ScreenScrollView from '../../controls/ScreenScrollView';
 import useReferenceData from '../../hooks/useReferenceData';
 import useUser from '../../hooks/useUser';
-import { SPACING } from '../../themes/tokens';
+import { MAX_BAR_FONT_SCALE, SPACING } from '../../themes/tokens';
 import LicenseList from './pages/LicenseList';
 
 const LicensePickerScreen = ({ navigation }) => {
@@ -24,7 +24,11 @@ const LicensePickerScreen = ({ navigation }) => {
         leading={
           <View style={styles.brand}>
             <BrandMark size={SPACING.xxl} />
-            <AppText variant="cardTitle" color="onHeader">
+            <AppText
+              variant="cardTitle"
+              color="onHeader"
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            >
               Pestmark
             </AppText>
           </View>
@@ -37,10 +41,20 @@ const LicensePickerScreen = ({ navigation }) => {
         }
       >
         <View style={styles.titles}>
-          <AppText variant="secondary" color="onHeaderMuted" numberOfLines={1}>
+          <AppText
+            variant="secondary"
+            color="onHeaderMuted"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
             {branch?.name ?? user.displayName}
           </AppText>
-          <AppText role="heading" variant="screenTitle" color="onHeader">
+          <AppText
+            role="heading"
+            variant="screenTitle"
+            color="onHeader"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
             Choose a license
           </AppText>
         </View>

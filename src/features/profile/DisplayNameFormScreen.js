@@ -1,7 +1,6 @@
 import { useForm } from 'react-hook-form';
 import { updateDisplayName } from '../../api/profileApi';
 import FormScreen from '../../components/FormScreen';
-import Card from '../../controls/Card';
 import FormTextField from '../../controls/FormTextField';
 import { MAX_NAME_LENGTH } from '../../core/limits';
 import { buildTextRules } from '../../core/textRules';
@@ -35,18 +34,16 @@ const DisplayNameFormScreen = () => {
       submitLabel="Save name"
       onSubmit={submitForm}
     >
-      <Card>
-        <FormTextField
-          control={form.control}
-          name="displayName"
-          rules={NAME_RULES}
-          label="Your name"
-          hint="Your branch sees it, and it appears on service reports."
-          autoCapitalize="words"
-          autoComplete="name"
-          onSubmitEditing={submitForm}
-        />
-      </Card>
+      <FormTextField
+        control={form.control}
+        name="displayName"
+        rules={NAME_RULES}
+        label="Your name"
+        hint="Your branch sees it, and it appears on service reports."
+        autoCapitalize="words"
+        autoComplete="name"
+        onSubmitEditing={submitForm}
+      />
     </FormScreen>
   );
 };

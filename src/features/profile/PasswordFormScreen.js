@@ -1,7 +1,6 @@
 import { useForm } from 'react-hook-form';
 import { setPassword } from '../../api/profileApi';
 import FormScreen from '../../components/FormScreen';
-import Card from '../../controls/Card';
 import IconText from '../../controls/IconText';
 import PasswordField from '../../controls/PasswordField';
 import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from '../../core/limits';
@@ -42,17 +41,16 @@ const PasswordFormScreen = () => {
       submitLabel="Save password"
       onSubmit={submitForm}
     >
-      <Card>
-        <PasswordField
-          control={form.control}
-          name="password"
-          rules={PASSWORD_RULES}
-          label="New password"
-          hint={`${MIN_PASSWORD_LENGTH} characters or more. A few words work well.`}
-          autoComplete="new-password"
-          onSubmitEditing={submitForm}
-        />
-      </Card>
+      <PasswordField
+        control={form.control}
+        name="password"
+        rules={PASSWORD_RULES}
+        label="New password"
+        hint={`${MIN_PASSWORD_LENGTH} characters or more. A few words work well.`}
+        autoComplete="new-password"
+        onSubmitEditing={submitForm}
+      />
+
       <IconText icon="cellphone-lock">
         Saving signs you out on your other phones.
       </IconText>

@@ -27,7 +27,7 @@ const MissingHistory = ({ query }) => {
   if (query.isLoadingError) {
     return (
       <ErrorState
-        title="Could not load the site history"
+        title="The site history could not be loaded"
         error={query.error}
         isRetrying={query.isFetching}
         onRetry={query.refetch}

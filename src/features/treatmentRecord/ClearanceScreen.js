@@ -106,7 +106,7 @@ const ClearanceScreen = ({ navigation, route }) => {
             {canMeasure && (
               <Button
                 variant="outline"
-                label="Take a reading"
+                label="Take reading"
                 onPress={() => openReading()}
               />
             )}

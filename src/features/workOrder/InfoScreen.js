@@ -14,6 +14,7 @@ import useReferenceRecord from '../../hooks/useReferenceRecord';
 import useUser from '../../hooks/useUser';
 import useWorkOrder from '../../hooks/useWorkOrder';
 import { formatDateTime } from '../../utils/dates';
+import { joinDetails } from '../../utils/text';
 import CoordinatorLinks from './controls/CoordinatorLinks';
 import LateRecordsNotice from './controls/LateRecordsNotice';
 import ProblemNotice from './controls/ProblemNotice';
@@ -73,7 +74,7 @@ const InfoScreen = ({ route }) => {
         )}
         {license && <DetailRow label="License" value={license.number} />}
         {deviceLabels.length > 0 && (
-          <DetailRow label="Devices" value={deviceLabels.join('\n')} />
+          <DetailRow label="Devices" value={joinDetails(deviceLabels)} />
         )}
         {workOrder.startedAt && (
           <DetailRow

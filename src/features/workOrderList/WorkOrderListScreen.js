@@ -1,4 +1,5 @@
 import { useCallback, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Banner from '../../controls/Banner';
 import Button from '../../controls/Button';
 import ChipRow from '../../controls/ChipRow';
@@ -14,6 +15,7 @@ import useOwnOpenWorkOrders from '../../hooks/useOwnOpenWorkOrders';
 import useReferenceRecord from '../../hooks/useReferenceRecord';
 import useSyncNow from '../../hooks/useSyncNow';
 import useToday from '../../hooks/useToday';
+import { SPACING } from '../../themes/tokens';
 import CompletedOrdersLink from './controls/CompletedOrdersLink';
 import WorkOrderListHeader from './controls/WorkOrderListHeader';
 import WorkOrderRow from './items/WorkOrderRow';
@@ -87,13 +89,13 @@ const WorkOrderListScreen = ({ navigation, route }) => {
         refreshing={isSyncing}
         onRefresh={syncNow}
         ListHeaderComponent={
-          <>
+          <View style={styles.listHeader}>
             {license && isLicenseExpired(license, today) && (
               <Banner
                 isInline
                 tone="neutral"
                 icon="lock-outline"
-                message="This license has expired. Its orders are read-only."
+                message="Read-only. This license has expired."
               />
             )}
             <ChipRow>
@@ -107,7 +109,7 @@ const WorkOrderListScreen = ({ navigation, route }) => {
                 />
               ))}
             </ChipRow>
-          </>
+          </View>
         }
         ListFooterComponent={
           <CompletedOrdersLink
@@ -150,5 +152,7 @@ const WorkOrderListScreen = ({ navigation, route }) => {
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({ listHeader: { gap: SPACING.sm } });
 
 export default WorkOrderListScreen;

@@ -48,7 +48,7 @@ const OrderRow = ({
         {...pressProps}
       >
         {isOpen && Boolean(problemReason) && (
-          <IconText icon="message-alert-outline" color="danger">
+          <IconText icon="flag-outline" color="danger">
             Problem reported
           </IconText>
         )}

@@ -2,10 +2,9 @@ import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { listTimeZones } from '../../../api/branchApi';
 import ErrorState from '../../../controls/ErrorState';
-import Icon from '../../../controls/Icon';
 import IconText from '../../../controls/IconText';
-import ListRow from '../../../controls/ListRow';
 import PickerField from '../../../controls/PickerField';
+import RadioRow from '../../../controls/RadioRow';
 import RowGroup from '../../../controls/RowGroup';
 import SearchField from '../../../controls/SearchField';
 import Sheet from '../../../controls/Sheet';
@@ -55,15 +54,11 @@ const TimeZoneSearch = ({ value, onSelect }) => {
       />
       <RowGroup role="radiogroup" aria-label="Time zones">
         {matches.slice(0, MAX_RESULT_COUNT).map(timeZone => (
-          <ListRow
+          <RadioRow
             key={timeZone}
-            role="radio"
-            aria-checked={timeZone === value}
+            isSelected={timeZone === value}
             title={formatTimeZone(timeZone)}
             subtitle={timeZone === phoneTimeZone && 'This phone’s time zone'}
-            trailing={
-              timeZone === value && <Icon name="check" color="primary" />
-            }
             onPress={() => onSelect(timeZone)}
           />
         ))}

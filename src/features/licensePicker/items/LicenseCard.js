@@ -11,14 +11,18 @@ import { SIZES, SPACING } from '../../../themes/tokens';
 import { formatDate } from '../../../utils/dates';
 import { formatCount } from '../../../utils/text';
 
-const LinkLabel = ({ children }) => (
-  <>
-    <AppText variant="labelStrong" color="primary">
-      {children}
-    </AppText>
-    <Icon name="chevron-right" color="primary" size={SIZES.iconMedium} />
-  </>
-);
+const LinkLabel = ({ children }) => {
+  const styles = useStyles();
+
+  return (
+    <>
+      <AppText variant="labelStrong" color="primary" style={styles.linkLabel}>
+        {children}
+      </AppText>
+      <Icon name="chevron-right" color="primary" size={SIZES.iconMedium} />
+    </>
+  );
+};
 
 /** An expired license cannot be chosen. Its separate link opens its orders read-only. */
 const LicenseCard = ({ license, today, openOrderCount, onOpen }) => {
@@ -33,7 +37,7 @@ const LicenseCard = ({ license, today, openOrderCount, onOpen }) => {
   if (isLicenseExpired(license, today)) {
     return (
       <Card style={[styles.card, styles.expiredCard]}>
-        <Touchable disabled>
+        <Touchable disabled style={styles.header}>
           <CardHeader
             icon="lock-outline"
             tone="neutral"
@@ -42,7 +46,11 @@ const LicenseCard = ({ license, today, openOrderCount, onOpen }) => {
           />
         </Touchable>
         <View style={styles.footer}>
-          <AppText variant="secondary" color="textSecondary">
+          <AppText
+            variant="secondary"
+            color="textSecondary"
+            style={styles.expiry}
+          >
             Expired {expiryDate}
           </AppText>
           <Touchable style={styles.link} onPress={onOpen}>
@@ -56,7 +64,11 @@ const LicenseCard = ({ license, today, openOrderCount, onOpen }) => {
     <Card style={styles.card} onPress={onOpen}>
       <CardHeader icon="card-account-details-outline" {...headerProps} />
       <View style={styles.footer}>
-        <AppText variant="secondary" color="textSecondary">
+        <AppText
+          variant="secondary"
+          color="textSecondary"
+          style={styles.expiry}
+        >
           Expires {expiryDate}
         </AppText>
         <View style={styles.link}>
@@ -70,15 +82,18 @@ const LicenseCard = ({ license, today, openOrderCount, onOpen }) => {
 const useStyles = makeStyles(({ colors }) => ({
   card: { paddingBottom: SPACING.xs },
   expiredCard: { backgroundColor: colors.background },
+  header: { minHeight: SIZES.touchTarget, justifyContent: 'center' },
   footer: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    gap: SPACING.sm,
     borderTopWidth: 1,
     borderColor: colors.border,
   },
+  expiry: { flex: 1, paddingVertical: SPACING.sm },
+  linkLabel: { flexShrink: 1, textAlign: 'right' },
   link: {
+    maxWidth: '50%',
     minHeight: SIZES.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',

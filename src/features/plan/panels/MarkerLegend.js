@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import PointMarker from '../../../components/PointMarker';
 import AppText from '../../../controls/AppText';
 import { PEST_LEVEL_LABELS } from '../../../core/pestEntries';
-import { SIZES, SPACING } from '../../../themes/tokens';
+import { MAX_BAR_FONT_SCALE, SIZES, SPACING } from '../../../themes/tokens';
 
 const MARKER_STATES = [
   ...PEST_LEVEL_LABELS.map((label, level) => ({ label, level })),
@@ -16,7 +16,11 @@ const MarkerLegend = () => (
     {MARKER_STATES.map(({ label, ...markerProps }) => (
       <View key={label} role="listitem" style={styles.entry}>
         <PointMarker size={SIZES.iconSmall} {...markerProps} />
-        <AppText variant="tab" color="textSecondary">
+        <AppText
+          variant="tab"
+          color="textSecondary"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
           {label}
         </AppText>
       </View>

@@ -4,7 +4,7 @@ import PointMarker from '../../../components/PointMarker';
 import AppText from '../../../controls/AppText';
 import IconButton from '../../../controls/IconButton';
 import { formatShortPointName } from '../../../core/points';
-import { SIZES, SPACING } from '../../../themes/tokens';
+import { MAX_BAR_FONT_SCALE, SIZES, SPACING } from '../../../themes/tokens';
 
 /** Names the point `summaries[index]`, between buttons that select its neighbors. */
 const PointPager = ({ summaries, index, onSelect }) => {
@@ -22,10 +22,14 @@ const PointPager = ({ summaries, index, onSelect }) => {
         size={SIZES.touchTarget}
       />
       <View aria-live="polite" style={styles.text}>
-        <AppText variant="cardTitle">{formatShortPointName(point)}</AppText>
-        <AppText variant="secondary" color="textSecondary">{`${index + 1} of ${
-          summaries.length
-        }`}</AppText>
+        <AppText variant="cardTitle" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+          {formatShortPointName(point)}
+        </AppText>
+        <AppText
+          variant="secondary"
+          color="textSecondary"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >{`${index + 1} of ${summaries.length}`}</AppText>
       </View>
       <IconButton
         icon="chevron-left"

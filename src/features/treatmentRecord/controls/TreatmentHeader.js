@@ -8,6 +8,7 @@ const TreatmentHeader = ({ title, workOrder }) => (
     <ScreenHeader
       title={title}
       subtitle={joinDetails([workOrder.code, workOrder.clientName])}
+      isOfflineBannerHidden={Boolean(workOrder.underGasSince)}
     />
     {workOrder.underGasSince && <UnderGasBanner />}
     <ReadOnlyBanner workOrderId={workOrder.id} />

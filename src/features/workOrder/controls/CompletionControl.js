@@ -50,7 +50,11 @@ const CompletionControl = ({ workOrderId, onOpenScreen }) => {
         </AppText>
         <ProgressBar label="Steps done" progress={doneCount / steps.length} />
       </View>
-      <Button label="Complete" onPress={() => setIsSheetOpen(true)} />
+      <Button
+        label="Complete"
+        style={styles.button}
+        onPress={() => setIsSheetOpen(true)}
+      />
       {isSheetOpen && (
         <CompletionSheet
           steps={steps}
@@ -69,6 +73,7 @@ const CompletionControl = ({ workOrderId, onOpenScreen }) => {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
   progress: { flex: 1, gap: SPACING.xs },
+  button: { paddingHorizontal: SPACING.lg },
 });
 
 export default CompletionControl;

@@ -39,7 +39,7 @@ const ProblemNotice = ({ workOrderId, canResolve }) => {
     <Card>
       <CardHeader
         icon="flag-outline"
-        tone="warning"
+        tone="danger"
         title="Problem reported"
         subtitle={formatDateTime(workOrder.problemReportedAt, nowMs)}
         chip={

@@ -2,6 +2,7 @@ import ReadOnlyBanner from '../../../components/ReadOnlyBanner';
 import ScreenHeader from '../../../components/ScreenHeader';
 import UnderGasBanner from '../../../components/UnderGasBanner';
 import { getStatusLabel } from '../../../core/workOrders';
+import useReadOnlyReason from '../../../hooks/useReadOnlyReason';
 import useWorkOrder from '../../../hooks/useWorkOrder';
 import { joinDetails } from '../../../utils/text';
 
@@ -13,12 +14,14 @@ const WorkOrderHeader = ({ workOrderId }) => {
     'isCompletionPending',
     'underGasSince',
   ]);
+  const isReadOnly = useReadOnlyReason(workOrderId) !== null;
 
   return (
     <>
       <ScreenHeader
         title={workOrder.clientName}
         subtitle={joinDetails([workOrder.code, getStatusLabel(workOrder)])}
+        isOfflineBannerHidden={isReadOnly || Boolean(workOrder.underGasSince)}
       />
       {workOrder.underGasSince && <UnderGasBanner />}
       <ReadOnlyBanner workOrderId={workOrderId} />
