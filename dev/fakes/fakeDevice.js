@@ -2,8 +2,8 @@ import { createLineDecoder, encodeLine } from '../../src/core/deviceProtocol';
 import { splitIntoChunks } from '../../src/utils/arrays';
 
 export const PACKET_BYTES = 20;
-export const RESPONSE_DELAY_MS = 600;
-export const SAMPLE_INTERVAL_MS = 1000;
+const RESPONSE_DELAY_MS = 600;
+const SAMPLE_INTERVAL_MS = 1000;
 const LOW_BATTERY_PCT = 12;
 const ERROR_MESSAGE = { t: 'err', code: 'E12' };
 

@@ -4,7 +4,7 @@ import {
   readCurrentUser,
   removeCurrentUser,
   writeCurrentUser,
-} from '../store/deviceStorage';
+} from '../store/phoneStorage';
 import { createUserStorage } from '../store/userStorage';
 import { openUserSession } from './userSession';
 

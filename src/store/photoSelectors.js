@@ -22,7 +22,7 @@ export function selectHasPhotoFile(state, photoId, variant) {
   );
 }
 
-export function selectUploadEntry(state, workOrderId, photoId) {
+function selectUploadEntry(state, workOrderId, photoId) {
   return selectScopeEntries(state, workOrderId).find(
     entry => isUpload(entry) && entry.mutation.recordId === photoId,
   );

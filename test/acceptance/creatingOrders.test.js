@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { writeCurrentUser } from '../../src/store/deviceStorage';
+import { writeCurrentUser } from '../../src/store/phoneStorage';
 import { TECHNICIAN } from '../support/factories';
 import {
   enterText,

@@ -21,7 +21,7 @@ const DEFAULT_EVENT = {
 const TOUCHES_MOVE_EVENT_TYPE = 2;
 
 /** Lets an update pass from shared values to React and back. */
-export async function advanceFrames() {
+async function advanceFrames() {
   await advanceTime(2 * FRAME_DURATION_MS);
   await advanceTime(2 * FRAME_DURATION_MS);
 }

@@ -3,7 +3,7 @@ import App from '../../App';
 import FakeDateTimePicker from '../../dev/fakes/FakeDateTimePicker';
 import { createFakePhotoCamera } from '../../dev/fakes/fakePhotoCamera';
 import FakeQrScanner from '../../dev/fakes/FakeQrScanner';
-import { writeCurrentUser } from '../../src/store/deviceStorage';
+import { writeCurrentUser } from '../../src/store/phoneStorage';
 import { LICENSE, PHOTO_URI, TECHNICIAN } from './factories';
 import { createTestPhone } from './testPhone';
 

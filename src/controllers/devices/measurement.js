@@ -3,7 +3,7 @@ import { appendSample, summarizeTrace } from '../../core/stabilization';
 export const SAMPLE_TIMEOUT_MS = 15000;
 export const STABILIZATION_TIMEOUT_MS = 180000;
 /** How long an instant reading waits after its first sample for the device's other quantities. */
-export const INSTANT_COLLECTION_MS = 750;
+const INSTANT_COLLECTION_MS = 750;
 const MAX_QUANTITY_COUNT = 8;
 
 /**

@@ -7,7 +7,7 @@ import { generateId } from '../../utils/ids';
 import { createMeasurement } from './measurement';
 
 /** How long the samples of an ended reading can keep arriving. */
-export const DRAIN_DELAY_MS = 1200;
+const DRAIN_DELAY_MS = 1200;
 const POLL_INTERVAL_MS = 1000;
 
 function waitForDrain() {

@@ -11,13 +11,13 @@ import Screen from '../../controls/Screen';
 import SearchField from '../../controls/SearchField';
 import { isWorkOrderOpen } from '../../core/workOrders';
 import useBackButton from '../../hooks/useBackButton';
-import useDebouncedValue from '../../hooks/useDebouncedValue';
 import { SPACING } from '../../themes/tokens';
 import { toggleItem } from '../../utils/arrays';
 import OrderFilterChips from './controls/OrderFilterChips';
 import SelectionBar from './controls/SelectionBar';
 import OrderRow from './items/OrderRow';
 import useBranchOrders from './useBranchOrders';
+import useDebouncedValue from './useDebouncedValue';
 
 /** The filters are the route's parameters, so that other tabs can open a filtered list. */
 const OrdersScreen = ({ navigation, route }) => {

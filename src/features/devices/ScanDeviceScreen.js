@@ -11,7 +11,7 @@ import useColors from '../../hooks/styles/useColors';
 import useConfirmation from '../../hooks/useConfirmation';
 import useSession from '../../hooks/useSession';
 import useTreatmentType from '../../hooks/useTreatmentType';
-import Viewfinder from './controls/Viewfinder';
+import QrViewfinder from './controls/QrViewfinder';
 
 const ScanDeviceScreen = ({ navigation, route }) => {
   const { devices } = useSession();
@@ -89,7 +89,10 @@ const ScanDeviceScreen = ({ navigation, route }) => {
           )}
         </ScreenScrollView>
       ) : (
-        <Viewfinder isCodeUnsupported={isCodeUnsupported} onScan={handleScan} />
+        <QrViewfinder
+          isCodeUnsupported={isCodeUnsupported}
+          onScan={handleScan}
+        />
       )}
     </Screen>
   );

@@ -5,11 +5,11 @@ import useWorkOrder from '../../hooks/useWorkOrder';
 import PlanEditor from './pages/PlanEditor';
 import PlanSetup from './pages/PlanSetup';
 
-const FIELD_NAMES = ['id', 'plan', 'points', 'readings', 'pestEntries'];
+const DISPLAYED_FIELDS = ['id', 'plan', 'points', 'readings', 'pestEntries'];
 
 const PlanScreen = ({ route }) => {
   const { workOrderId } = route.params;
-  const workOrder = useWorkOrder(workOrderId, FIELD_NAMES);
+  const workOrder = useWorkOrder(workOrderId, DISPLAYED_FIELDS);
   const isReadOnly = useReadOnlyReason(workOrderId) !== null;
 
   if (workOrder.plan) {

@@ -1,6 +1,5 @@
 import { useMemo, useState } from 'react';
 import PestEntrySheet from '../../components/PestEntrySheet';
-import ReadingHistory from '../../components/ReadingHistory';
 import ReadOnlyBanner from '../../components/ReadOnlyBanner';
 import ScreenHeader from '../../components/ScreenHeader';
 import BottomBar from '../../controls/BottomBar';
@@ -17,6 +16,7 @@ import PestEntrySection from './controls/PestEntrySection';
 import PointActions from './controls/PointActions';
 import PointPager from './controls/PointPager';
 import PreviousVisitSection from './controls/PreviousVisitSection';
+import ReadingHistory from './controls/ReadingHistory';
 
 const DISPLAYED_FIELDS = [
   'clientName',

@@ -10,7 +10,7 @@ import { buildTextRules } from '../../core/textRules';
 import useReferenceRecord from '../../hooks/useReferenceRecord';
 import useSetupForm from '../../hooks/useSetupForm';
 import FumigantFields from './controls/FumigantFields';
-import { buildFormValues, NEW_PRODUCT, parseFormValues } from './productForm';
+import { buildFormValues, NEW_PRODUCT, parseValues } from './productForm';
 
 function buildNameRules(requiredMessage) {
   return buildTextRules({ maxLength: MAX_NAME_LENGTH, requiredMessage });
@@ -23,7 +23,7 @@ const ProductFormScreen = ({ route }) => {
     createRecord: createProduct,
     updateRecord: updateProduct,
     defaultValues: buildFormValues(product ?? NEW_PRODUCT),
-    parseValues: parseFormValues,
+    parseValues,
     successMessage: 'Product saved',
   });
   const { control, setFocus } = form;

@@ -29,7 +29,7 @@ export function buildFormValues(product) {
   };
 }
 
-export function parseFormValues(values) {
+export function parseValues(values) {
   return {
     name: values.name.trim(),
     registrationNumber: values.registrationNumber.trim(),

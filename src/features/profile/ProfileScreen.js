@@ -9,10 +9,10 @@ import Screen from '../../controls/Screen';
 import ScreenScrollView from '../../controls/ScreenScrollView';
 import SectionTitle from '../../controls/SectionTitle';
 import useReferenceData from '../../hooks/useReferenceData';
-import useSignOut from '../../hooks/useSignOut';
 import useUser from '../../hooks/useUser';
 import PrivacyCard from './controls/PrivacyCard';
 import UserCard from './controls/UserCard';
+import useSignOut from './useSignOut';
 
 const ProfileScreen = ({ navigation }) => {
   const user = useUser();

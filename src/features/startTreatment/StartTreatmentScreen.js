@@ -15,7 +15,7 @@ import usePairedDevices from '../../hooks/usePairedDevices';
 import useWorkOrder from '../../hooks/useWorkOrder';
 import { findById } from '../../utils/arrays';
 import { joinDetails } from '../../utils/text';
-import ProfilePage from './pages/ProfilePage';
+import TreatmentProfilePage from './pages/TreatmentProfilePage';
 
 const StartTreatmentScreen = ({ navigation, route }) => {
   const { workOrderId, deviceId } = route.params;
@@ -67,7 +67,7 @@ const StartTreatmentScreen = ({ navigation, route }) => {
           </BottomBar>
         </>
       ) : (
-        <ProfilePage
+        <TreatmentProfilePage
           workOrderId={workOrderId}
           device={device}
           onLaunched={setLaunchedRunId}

@@ -9,8 +9,8 @@ import ListRow from '../../../controls/ListRow';
 import RowCard from '../../../controls/RowCard';
 import { MAX_ADDRESS_LENGTH, MAX_NAME_LENGTH } from '../../../core/limits';
 import { buildTextRules } from '../../../core/textRules';
-import useDebouncedValue from '../../../hooks/useDebouncedValue';
 import useSession from '../../../hooks/useSession';
+import useDebouncedValue from '../useDebouncedValue';
 
 const MAX_SUGGESTION_COUNT = 3;
 const CLIENT_RULES = buildTextRules({

@@ -12,12 +12,12 @@ import { showSuccessToast } from '../../../utils/toasts';
 import { buildOrderUpdate } from '../orderEdits';
 
 const ReassignSheet = ({ workOrders, onReassigned, onClose }) => {
-  const saveEdits = useSaveEdit();
+  const saveEdit = useSaveEdit();
   const { licenses } = useReferenceData();
   const form = useForm({
     defaultValues: { assigneeId: null, licenseId: null },
   });
-  const orderCount = formatCount(workOrders.length, 'order');
+  const subject = formatCount(workOrders.length, 'order');
   const licenseTypes = new Set(
     workOrders.map(({ licenseId }) => findById(licenses, licenseId)?.type),
   );
@@ -26,8 +26,8 @@ const ReassignSheet = ({ workOrders, onReassigned, onClose }) => {
     const edits = workOrders
       .filter(workOrder => workOrder.licenseId !== values.licenseId)
       .map(workOrder => buildOrderUpdate(workOrder, values));
-    if (await saveEdits(...edits)) {
-      showSuccessToast(`${orderCount} reassigned`);
+    if (await saveEdit(...edits)) {
+      showSuccessToast(`${subject} reassigned`);
       onReassigned();
     }
   };
@@ -37,7 +37,7 @@ const ReassignSheet = ({ workOrders, onReassigned, onClose }) => {
 
   return (
     <Sheet
-      title={`Reassign ${orderCount}`}
+      title={`Reassign ${subject}`}
       footer={
         <Button label="Reassign" isBusy={isSaving} onPress={submitForm} />
       }

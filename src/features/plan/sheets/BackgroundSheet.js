@@ -2,7 +2,6 @@ import { makeStyles } from '@rneui/themed';
 import { useState } from 'react';
 import { View } from 'react-native';
 import PhotoImage from '../../../components/PhotoImage';
-import PhotoSourceSheet from '../../../components/PhotoSourceSheet';
 import AppText from '../../../controls/AppText';
 import Button from '../../../controls/Button';
 import Icon from '../../../controls/Icon';
@@ -11,6 +10,7 @@ import Touchable from '../../../controls/Touchable';
 import useWorkOrder from '../../../hooks/useWorkOrder';
 import { RADII, SPACING } from '../../../themes/tokens';
 import { joinDetails } from '../../../utils/text';
+import PhotoSourceSheet from './PhotoSourceSheet';
 
 const BackgroundSheet = ({ workOrderId, photoId, onChange, onClose }) => {
   const styles = useStyles();

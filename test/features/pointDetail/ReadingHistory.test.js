@@ -4,8 +4,8 @@ import {
   buildReading,
   buildWorkOrder,
   COORDINATOR,
-} from '../support/factories';
-import { pressButton, renderWorkOrder } from '../support/renderApp';
+} from '../../support/factories';
+import { pressButton, renderWorkOrder } from '../../support/renderApp';
 
 async function renderReadings(...readingOverrides) {
   const point = buildPoint({ label: 'Intake pit' });

@@ -1,9 +1,9 @@
 import { useStore } from 'react-redux';
-import { selectUnsentCount } from '../store/outboxSelectors';
-import { formatCount } from '../utils/text';
-import useAction from './useAction';
-import useAuth from './useAuth';
-import useConfirmation from './useConfirmation';
+import useAction from '../../hooks/useAction';
+import useAuth from '../../hooks/useAuth';
+import useConfirmation from '../../hooks/useConfirmation';
+import { selectUnsentCount } from '../../store/outboxSelectors';
+import { formatCount } from '../../utils/text';
 
 function getWarning(unsentCount) {
   if (unsentCount === 0) {

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { MAX_PHOTO_COUNT } from '../../src/core/limits';
-import { buildPhoto } from '../support/factories';
-import { renderPlan } from '../support/planGestures';
-import { pressButton } from '../support/renderApp';
+import { MAX_PHOTO_COUNT } from '../../../src/core/limits';
+import { buildPhoto } from '../../support/factories';
+import { renderPlan } from '../../support/planGestures';
+import { pressButton } from '../../support/renderApp';
 
 async function openSheet(overrides) {
   const app = await renderPlan(overrides);

@@ -28,7 +28,7 @@ const CameraProblem = ({ title, hint, onRetry, children }) => (
 );
 
 /** The camera with its frame and torch, or the reason why it cannot run. */
-const Viewfinder = ({ isCodeUnsupported, onScan }) => {
+const QrViewfinder = ({ isCodeUnsupported, onScan }) => {
   const styles = useStyles();
   const { QrScanner } = useServices();
   const { status, requestPermission, openSettings } = useCameraPermission();
@@ -117,4 +117,4 @@ const useStyles = makeStyles(({ colors }) => ({
   },
 }));
 
-export default Viewfinder;
+export default QrViewfinder;

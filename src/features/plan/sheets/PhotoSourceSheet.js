@@ -1,14 +1,14 @@
 import { useState } from 'react';
-import Banner from '../controls/Banner';
-import IconBadge from '../controls/IconBadge';
-import ListRow from '../controls/ListRow';
-import RowGroup from '../controls/RowGroup';
-import Sheet from '../controls/Sheet';
-import { getErrorMessage } from '../core/errorMessages';
-import { countRemainingPhotos } from '../core/photos';
-import usePickPhotos from '../hooks/usePickPhotos';
-import useWorkOrder from '../hooks/useWorkOrder';
-import PhotoCapture from './PhotoCapture';
+import PhotoCapture from '../../../components/PhotoCapture';
+import Banner from '../../../controls/Banner';
+import IconBadge from '../../../controls/IconBadge';
+import ListRow from '../../../controls/ListRow';
+import RowGroup from '../../../controls/RowGroup';
+import Sheet from '../../../controls/Sheet';
+import { getErrorMessage } from '../../../core/errorMessages';
+import { countRemainingPhotos } from '../../../core/photos';
+import usePickPhotos from '../../../hooks/usePickPhotos';
+import useWorkOrder from '../../../hooks/useWorkOrder';
 
 /** Adds one photo from the camera or the gallery, then calls `onClose` and `onAdded(photoId)`. */
 const PhotoSourceSheet = ({ workOrderId, onAdded, onClose }) => {

@@ -1,8 +1,8 @@
-import Card from '../controls/Card';
-import IconText from '../controls/IconText';
-import { groupReadingsByQuantity } from '../core/quantities';
-import useWorkOrder from '../hooks/useWorkOrder';
-import ReadingHistoryCard from './ReadingHistoryCard';
+import Card from '../../../controls/Card';
+import IconText from '../../../controls/IconText';
+import { groupReadingsByQuantity } from '../../../core/quantities';
+import useWorkOrder from '../../../hooks/useWorkOrder';
+import ReadingHistoryCard from '../items/ReadingHistoryCard';
 
 /** The readings of a point: one card for each quantity, or a card that says there are none. */
 const ReadingHistory = ({ workOrderId, pointId }) => {

@@ -1,27 +1,27 @@
 import { useState } from 'react';
-import AppText from '../controls/AppText';
-import Button from '../controls/Button';
-import Card from '../controls/Card';
-import LineChart from '../controls/LineChart';
-import RowGroup from '../controls/RowGroup';
-import { hasLockedReading } from '../core/clearance';
-import { getErrorMessage } from '../core/errorMessages';
-import { formatReading, getQuantityName } from '../core/quantities';
-import { canDeleteRecord } from '../core/workOrders';
-import useAction from '../hooks/useAction';
-import useConfirmation from '../hooks/useConfirmation';
-import useNow from '../hooks/useNow';
-import useReadOnlyReason from '../hooks/useReadOnlyReason';
-import useSession from '../hooks/useSession';
-import useUser from '../hooks/useUser';
-import useWorkOrder from '../hooks/useWorkOrder';
-import { showErrorToast } from '../utils/toasts';
-import ReadingRow from './ReadingRow';
+import ReadingRow from '../../../components/ReadingRow';
+import AppText from '../../../controls/AppText';
+import Button from '../../../controls/Button';
+import Card from '../../../controls/Card';
+import LineChart from '../../../controls/LineChart';
+import RowGroup from '../../../controls/RowGroup';
+import { hasLockedReading } from '../../../core/clearance';
+import { getErrorMessage } from '../../../core/errorMessages';
+import { formatReading, getQuantityName } from '../../../core/quantities';
+import { canDeleteRecord } from '../../../core/workOrders';
+import useAction from '../../../hooks/useAction';
+import useConfirmation from '../../../hooks/useConfirmation';
+import useNow from '../../../hooks/useNow';
+import useReadOnlyReason from '../../../hooks/useReadOnlyReason';
+import useSession from '../../../hooks/useSession';
+import useUser from '../../../hooks/useUser';
+import useWorkOrder from '../../../hooks/useWorkOrder';
+import { showErrorToast } from '../../../utils/toasts';
 
 const INITIAL_ROW_COUNT = 4;
 const PAGE_ROW_COUNT = 25;
 
-/** @param {{ readings: import('../api/schema').Reading[] }} props One quantity, oldest first. */
+/** @param {{ readings: import('../../../api/schema').Reading[] }} props One quantity, oldest first. */
 const ReadingHistoryCard = ({ workOrderId, readings }) => {
   const { edits } = useSession();
   const workOrder = useWorkOrder(workOrderId, [

@@ -45,7 +45,7 @@ const ProfileParams = ({ params }) => {
   );
 };
 
-const ProfilePage = ({ workOrderId, device, onLaunched }) => {
+const TreatmentProfilePage = ({ workOrderId, device, onLaunched }) => {
   const profiles = listDeviceProfiles(
     useReferenceData().treatmentProfiles,
     device,
@@ -113,4 +113,4 @@ const ProfilePage = ({ workOrderId, device, onLaunched }) => {
   );
 };
 
-export default ProfilePage;
+export default TreatmentProfilePage;
