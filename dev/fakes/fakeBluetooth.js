@@ -37,7 +37,7 @@ export function createFakeBluetooth(simulator) {
   function createLink(peripheralId, central) {
     const device = devices[peripheralId];
     return {
-      async connect() {
+      async openLink() {
         device.acceptLink(central);
         return { mtu: DEFAULT_MTU };
       },
@@ -47,7 +47,7 @@ export function createFakeBluetooth(simulator) {
         }
         device.receiveBytes(bytes);
       },
-      disconnect: device.dropLink,
+      closeLink: device.dropLink,
     };
   }
 

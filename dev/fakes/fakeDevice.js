@@ -1,5 +1,6 @@
 import { createLineDecoder, encodeLine } from '../../src/core/deviceProtocol';
 import { splitIntoChunks } from '../../src/utils/arrays';
+import { MINUTE_MS } from '../../src/utils/dates';
 
 export const PACKET_BYTES = 20;
 const RESPONSE_DELAY_MS = 600;
@@ -100,7 +101,10 @@ export function createFakeDevice({ model, simulator }) {
     }
     if (!profile) {
       profile = newProfile;
-      treatmentTimer = setTimeout(finishTreatment, profile.durationMin * 60000);
+      treatmentTimer = setTimeout(
+        finishTreatment,
+        profile.durationMin * MINUTE_MS,
+      );
     }
     reportTreatment({ t: 'state', s: 'running' });
   }

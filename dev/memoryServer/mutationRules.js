@@ -1,7 +1,7 @@
 import { listMissingRequirements } from '../../src/core/completion';
 import { isLicenseExpired } from '../../src/core/licenses';
-import { MAX_PHOTO_COUNT } from '../../src/core/limits';
 import { applyPatch } from '../../src/core/patches';
+import { countRemainingPhotos } from '../../src/core/photos';
 import { findById } from '../../src/utils/arrays';
 import { getCalendarDate } from '../../src/utils/dates';
 import { computeUuidV5 } from '../../src/utils/uuidV5';
@@ -97,10 +97,7 @@ const RULES = {
     }
   },
   'photo.create': ({ workOrder }) => {
-    if (
-      workOrder.photos.filter(photo => !photo.isInherited).length >=
-      MAX_PHOTO_COUNT
-    ) {
+    if (countRemainingPhotos(workOrder.photos) === 0) {
       throw new HttpError(409, 'too_many_photos');
     }
   },

@@ -1,5 +1,6 @@
 /** Checks request bodies against the real API's OpenAPI file. */
 import openApi from '../../server/openapi.json';
+import { countCharacters } from '../../src/utils/text';
 import HttpError from './HttpError';
 
 const { schemas } = openApi.components;
@@ -12,7 +13,7 @@ function isValidString(value, { minLength = 0, maxLength = Infinity, format }) {
   if (format === 'date' || format === 'date-time') {
     return !Number.isNaN(Date.parse(value));
   }
-  const { length } = [...value.trim()];
+  const length = countCharacters(value);
   return length >= minLength && length <= maxLength;
 }
 

@@ -1,5 +1,5 @@
 import Banner from '../controls/Banner';
-import { hasGasRecord } from '../core/gasState';
+import { hasGasRecord } from '../core/rejectedGasRecords';
 import useReferenceData from '../hooks/useReferenceData';
 import useWorkOrder from '../hooks/useWorkOrder';
 

@@ -6,6 +6,7 @@ import FormTextField from '../controls/FormTextField';
 import Sheet from '../controls/Sheet';
 import { getErrorMessage } from '../core/errorMessages';
 import { MAX_POINT_COUNT, MAX_POINT_LABEL_LENGTH } from '../core/limits';
+import { hasPosition } from '../core/planGeometry';
 import { buildPointEdit } from '../core/points';
 import { buildTextRules } from '../core/textRules';
 import useAction from '../hooks/useAction';
@@ -25,7 +26,7 @@ const PointNameSheet = ({ workOrderId, pointId, onSaved, onClose }) => {
   // A second tap can arrive after the save and before the sheet unmounts.
   const isSaved = useRef(false);
   const point = findById(points, pointId);
-  const isOnPlan = Boolean(point) && point.x !== null;
+  const isOnPlan = Boolean(point) && hasPosition(point);
   const title = pointId ? 'Rename point' : 'Add point';
   const { control, formState, handleSubmit } = useForm({
     defaultValues: { label: point?.label ?? '' },

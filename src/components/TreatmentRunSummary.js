@@ -10,10 +10,8 @@ import {
 } from '../core/treatmentRuns';
 import useNow from '../hooks/useNow';
 import { SPACING } from '../themes/tokens';
-import { formatDateTime, formatDuration } from '../utils/dates';
+import { formatDateTime, formatDuration, MINUTE_MS } from '../utils/dates';
 import { joinDetails } from '../utils/text';
-
-const MINUTE_MS = 60000;
 
 const RunProgress = ({ run, nowMs }) => {
   const elapsedMs = Math.max(0, nowMs - Date.parse(run.startedAt));

@@ -15,16 +15,15 @@ import Sheet from './Sheet';
 
 /**
  * `value` is null, YYYY-MM-DD for mode="date", or an ISO instant for mode="datetime".
- * Android applies `minimumDate` and `maximumDate` to the day only.
+ * Android applies `minimumDate` to the day only.
  *
- * @param {{ mode?: 'date' | 'datetime', minimumDate?: Date, maximumDate?: Date }} props
+ * @param {{ mode?: 'date' | 'datetime', minimumDate?: Date }} props
  */
 const DateTimeField = ({
   label,
   mode = 'datetime',
   value,
   minimumDate,
-  maximumDate,
   onChange,
   ...fieldProps
 }) => {
@@ -32,7 +31,7 @@ const DateTimeField = ({
   const colors = useColors();
   const nowMs = useNow();
   const [sheetDate, setSheetDate] = useState(null);
-  const pickerProps = { mode, minimumDate, maximumDate };
+  const pickerProps = { mode, minimumDate };
   const formatValue = mode === 'date' ? formatDate : formatDateTime;
 
   const handlePick = date => {

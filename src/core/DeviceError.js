@@ -1,8 +1,9 @@
-/** A failure of Bluetooth, a reading or a treatment. `code` selects the user's message. */
-export default class DeviceError extends Error {
+import CodedError from '../utils/CodedError';
+
+/** A failure of Bluetooth, a reading or a treatment. */
+export default class DeviceError extends CodedError {
   constructor(code, cause) {
-    super(`Device operation failed with code=${code}`, { cause });
+    super(code, `Device operation failed with code=${code}`, { cause });
     this.name = 'DeviceError';
-    this.code = code;
   }
 }

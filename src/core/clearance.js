@@ -1,7 +1,7 @@
 // What clearance requires. test/fixtures/clearanceCases.json keeps the server's copy equal.
 import { groupByKey } from '../utils/arrays';
 import { MAX_POINT_COUNT } from './limits';
-import { isSameSymbol, normalizeSymbol } from './quantities';
+import { getQuantityKey, isSameSymbol } from './quantities';
 import { isRunOpen } from './treatmentRuns';
 
 export const MAX_READING_AGE_MS = 2 * 60 * 60 * 1000;
@@ -25,7 +25,7 @@ export function listGasLimits(workOrder) {
   const limits = new Map();
   for (const { product } of listFumigantApplications(workOrder)) {
     const { gas, unit, clearanceLimit } = product.fumigant;
-    const key = `${normalizeSymbol(gas)} ${normalizeSymbol(unit)}`;
+    const key = getQuantityKey({ quantity: gas, unit });
     if (!limits.has(key) || clearanceLimit < limits.get(key).clearanceLimit) {
       limits.set(key, product.fumigant);
     }

@@ -1,3 +1,5 @@
+import { listVisitPhotos } from './photos';
+
 export const MIN_OUTLINE_VERTEX_COUNT = 3;
 
 /** Returns the points that have neither a reading nor a pest entry. */
@@ -22,7 +24,7 @@ export function listMissingRequirements(
   const { siteData, plan, photos, points, productApplications } = workOrder;
   const isMissing = {
     size: siteData.areaM2 === null && siteData.volumeM3 === null,
-    photo: photos.every(photo => photo.isInherited),
+    photo: listVisitPhotos(photos).length === 0,
     outline:
       requiresPlan && (plan?.outline.length ?? 0) < MIN_OUTLINE_VERTEX_COUNT,
     point: requiresPlan && points.length === 0,

@@ -8,6 +8,7 @@ import {
 } from './limits';
 
 const UNREACHABLE_MESSAGE = 'Cannot reach the server. Check your connection.';
+const INVALID_INPUT_MESSAGE = 'The server did not accept one of the values.';
 const UNKNOWN_ERROR_MESSAGE = 'Something went wrong. Try again.';
 
 /** The user's words for each error code of the server, the API client and phone storage. */
@@ -24,20 +25,26 @@ const ERROR_MESSAGES = {
   content_too_large: 'This is too large to send.',
   coordinator_only: 'Only a coordinator can do this.',
   corrupt_image: 'The photo file is damaged. Take the photo again.',
-  download_forbidden: 'You no longer have access to this. Ask your branch.',
   device_busy: 'This unit already has a treatment in progress.',
   device_disconnected:
     'The connection to the device was lost. Move closer and connect again.',
   device_error: 'The device reported an error. Check it and try again.',
   device_not_found:
     'No answer after 15 seconds. Check that the device is on, nearby and not connected to another phone.',
+  download_forbidden: 'You no longer have access to this. Ask your branch.',
   email_in_use: 'Someone already uses this e-mail address.',
   file_missing:
     'The photo file is no longer on this phone. Take the photo again.',
   gallery_failed: 'This photo could not be opened. Choose another one.',
+  id_conflict: 'This clashes with another record. Add it again.',
+  incomplete_coordinates:
+    'This point’s position is incomplete. Place it again.',
   internal_error: 'The server had a problem. Try again in a moment.',
   invalid_code: 'This code is wrong or has expired.',
-  invalid_input: 'The server did not accept one of the values.',
+  invalid_cursor: 'This list is out of date. Open it again.',
+  invalid_device_id:
+    'The server did not accept this device. Scan its QR code again.',
+  invalid_input: INVALID_INPUT_MESSAGE,
   invalid_password: 'The e-mail or password is wrong.',
   invalid_response: UNREACHABLE_MESSAGE,
   invalid_status:
@@ -55,6 +62,7 @@ const ERROR_MESSAGES = {
   location_off:
     'This phone finds Bluetooth devices only while Location is on. Pestmark does not record where you are.',
   media_storage_unavailable: 'The server cannot store photos right now.',
+  nesting_too_deep: INVALID_INPUT_MESSAGE,
   network_error: UNREACHABLE_MESSAGE,
   not_found: 'This no longer exists on the server.',
   not_license_holder:

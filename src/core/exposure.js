@@ -1,4 +1,5 @@
 import { groupByKey } from '../utils/arrays';
+import { sortByTime } from '../utils/dates';
 import { isSameSymbol } from './quantities';
 
 const SECONDS_PER_MINUTE = 60;
@@ -60,8 +61,7 @@ export function evaluateExposure(workOrder, target) {
     reading => reading.pointId,
   );
   const points = workOrder.points.map(point => {
-    const readings = readingsByPoint.get(point.id) ?? [];
-    readings.sort((a, b) => Date.parse(a.takenAt) - Date.parse(b.takenAt));
+    const readings = sortByTime(readingsByPoint.get(point.id) ?? [], 'takenAt');
     const holdDurationSeconds = calculateHoldDurationSeconds(
       readings,
       target.threshold,

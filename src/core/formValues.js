@@ -20,3 +20,10 @@ export function listOptions(entriesByValue) {
     label,
   }));
 }
+
+/** Returns the setup `records` that can be chosen, by name. An archived one stays if it is `selectedId`. */
+export function listSelectableRecords(records, selectedId) {
+  return records
+    .filter(record => !record.isArchived || record.id === selectedId)
+    .sort((a, b) => a.name.localeCompare(b.name));
+}

@@ -2,20 +2,18 @@
 // server/app/clearance/service.py does for the stored work order.
 import { findById } from '../utils/arrays';
 import {
-  evaluateLatestReading,
   findLimit,
-  isAboveLimit,
-  isComparable,
   listClearanceBlockers,
   listFumigantApplications,
   listGasLimits,
-  listPointChecks,
-  MAX_CLOCK_SKEW_MS,
 } from './clearance';
+import {
+  findClearanceReading,
+  isTakenByClearance,
+  isUnclearedHighReading,
+} from './issuedClearance';
 
 export const GAS_RECORD_TYPES = ['productApplication.create', 'reading.create'];
-export const GAS_DISMISSAL_WARNING =
-  'This can also remove the warning that the site may be under gas. Make sure that it is safe first.';
 
 // Each takes the view with the mutation's records changed, the mutation, and the view before it.
 const REDUCERS = {
@@ -64,68 +62,7 @@ export function countIncludedMutations(snapshot, mutations) {
   return includedCount;
 }
 
-/**
- * A fumigant application or a high reading that the server rejected still happened on the site.
- * With one among `rejectedMutations`, the result is under gas and has `hasRejectedGasRecord`.
- */
-export function applyRejectedGasRecords(view, rejectedMutations) {
-  // The view has a rejected record once a coordinator has added it as a late field record.
-  const storedIds = getGasRecordIds(view);
-  const listRejectedRecords = type =>
-    rejectedMutations
-      .filter(mutation => mutation.type === type)
-      .map(({ payload, localFields }) => ({ ...localFields, ...payload }))
-      .filter(record => !storedIds.has(record.id));
-
-  const applications = listFumigantApplications({
-    productApplications: listRejectedRecords('productApplication.create'),
-  });
-  const hasHighReading = listRejectedRecords('reading.create').some(reading =>
-    isUnclearedHighReading(view, reading),
-  );
-  if (applications.length === 0 && !hasHighReading) {
-    return view;
-  }
-  return {
-    ...view,
-    underGasSince: getFirstApplicationTime([
-      ...listFumigantApplications(view),
-      ...applications,
-    ]),
-    clearedAt: null,
-    clearedBy: null,
-    hasRejectedGasRecord: true,
-  };
-}
-
-/**
- * Returns whether `entries` include a fumigant application or a reading above the limit.
- *
- * @param {import('../api/schema').HistoryEntry[]} entries
- */
-export function hasGasRecord(entries, { workOrder, products }) {
-  const limits = listGasLimits(workOrder);
-  return entries.some(
-    ({ type, payload }) =>
-      (type === 'productApplication.create' &&
-        findById(products, payload.productId)?.fumigant) ||
-      (type === 'reading.create' && isAboveLimit(payload, limits)),
-  );
-}
-
-/** Returns the checks that the clearance of `view` was issued on. */
-export function listIssuedChecks(view) {
-  const readings = view.readings.filter(reading =>
-    isTakenByClearance(view, reading),
-  );
-  // A point without a reading was added after the clearance.
-  return listPointChecks(
-    { ...view, readings },
-    Date.parse(view.clearedAt),
-  ).filter(check => check.reading);
-}
-
-function getGasRecordIds({ productApplications, readings }) {
+export function getGasRecordIds({ productApplications, readings }) {
   return new Set([...productApplications, ...readings].map(({ id }) => id));
 }
 
@@ -189,41 +126,6 @@ function reviewDeletedReading(view, { recordId }, previousView) {
     : view;
 }
 
-/** Returns whether `reading` is above its limit, with no clearance based on a later reading. */
-function isUnclearedHighReading(view, reading) {
-  const limits = listGasLimits(view);
-  if (!isAboveLimit(reading, limits)) {
-    return false;
-  }
-  const clearanceReading =
-    view.clearedAt &&
-    findClearanceReading(view, reading.pointId, findLimit(reading, limits));
-  return (
-    !clearanceReading ||
-    Date.parse(reading.takenAt) >= Date.parse(clearanceReading.takenAt)
-  );
-}
-
-/** Returns a point's latest reading as of `view.clearedAt`, if it qualifies. */
-function findClearanceReading(view, pointId, limit) {
-  const readings = view.readings.filter(
-    reading =>
-      reading.pointId === pointId &&
-      isTakenByClearance(view, reading) &&
-      isComparable(reading, limit),
-  );
-  const { reading, reason } = evaluateLatestReading(readings, {
-    limit,
-    aerationStartedAt: view.aerationStartedAt,
-    nowMs: Date.parse(view.clearedAt),
-  });
-  return reason ? null : reading;
-}
-
-function isTakenByClearance({ clearedAt }, { takenAt }) {
-  return Date.parse(takenAt) <= Date.parse(clearedAt) + MAX_CLOCK_SKEW_MS;
-}
-
 /** A site under gas is reopened, because only an order in progress can be cleared. */
 function withdrawClearance(view) {
   const underGasSince = getFirstApplicationTime(listFumigantApplications(view));
@@ -245,7 +147,7 @@ function withdrawClearance(view) {
   };
 }
 
-function getFirstApplicationTime(applications) {
+export function getFirstApplicationTime(applications) {
   const [firstTime = null] = applications
     .map(application => application.appliedAt)
     .sort((a, b) => Date.parse(a) - Date.parse(b));

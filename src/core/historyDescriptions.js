@@ -1,5 +1,5 @@
 import { findById } from '../utils/arrays';
-import { formatDate, formatTime } from '../utils/dates';
+import { formatAbsoluteDateTime } from '../utils/dates';
 import { formatNumber } from '../utils/numbers';
 import { formatCount, joinDetails } from '../utils/text';
 import { describeExposureTarget } from './exposureText';
@@ -21,8 +21,7 @@ const FIELD_FORMATTERS = {
       `License ${findById(licenses, id)?.number || 'changed'}`,
     treatmentTypeId: (id, { treatmentTypes }) =>
       `Treatment: ${findById(treatmentTypes, id)?.name ?? 'changed'}`,
-    scheduledAt: instant =>
-      `Scheduled for ${formatDate(instant)} at ${formatTime(instant)}`,
+    scheduledAt: instant => `Scheduled for ${formatAbsoluteDateTime(instant)}`,
     clientName: name => `Client: ${name}`,
     addressLabel: address => `Address: ${address}`,
     exposureTarget: target =>
@@ -33,7 +32,7 @@ const FIELD_FORMATTERS = {
   },
   'plan.update': {
     widthM: widthM => `Width: ${formatNumber(widthM)} m`,
-    heightM: heightM => `Length: ${formatNumber(heightM)} m`,
+    heightM: heightM => `Height: ${formatNumber(heightM)} m`,
     outline: outline => `Outline with ${formatCount(outline.length, 'corner')}`,
     backgroundPhotoId: id => (id ? 'Background set' : 'Background removed'),
   },

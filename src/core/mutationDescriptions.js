@@ -1,4 +1,4 @@
-import { formatDate, formatTime } from '../utils/dates';
+import { formatAbsoluteDateTime, formatDate } from '../utils/dates';
 import { formatNumber } from '../utils/numbers';
 import { joinDetails } from '../utils/text';
 import { formatAmount } from './products';
@@ -90,7 +90,7 @@ function describeOrderPatch(patch) {
   return joinDetails([
     patch.clientName?.value,
     patch.addressLabel?.value,
-    scheduledAt && `${formatDate(scheduledAt)} at ${formatTime(scheduledAt)}`,
+    scheduledAt && formatAbsoluteDateTime(scheduledAt),
     patch.treatmentTypeId && 'Treatment',
     patch.assigneeId && 'Technician',
     patch.licenseId && 'License',

@@ -1,4 +1,5 @@
 import { groupByKey } from '../utils/arrays';
+import { sortByTime } from '../utils/dates';
 import { generateId } from '../utils/ids';
 import { joinDetails } from '../utils/text';
 import { describePests, getHighestLevel } from './pestEntries';
@@ -48,9 +49,7 @@ export function summarizePoints({ points, readings, pestEntries }) {
  * @param {PointSummary} summary
  */
 export function describeFindings({ readings, pestEntries }) {
-  const [latestReading] = [...readings].sort(
-    (a, b) => Date.parse(b.takenAt) - Date.parse(a.takenAt),
-  );
+  const [latestReading] = sortByTime(readings, 'takenAt', 'descending');
   const description = joinDetails([
     latestReading && formatReading(latestReading),
     describePests(pestEntries),

@@ -1,4 +1,5 @@
 import { groupByKey } from '../utils/arrays';
+import { sortByTime } from '../utils/dates';
 import { formatNumber } from '../utils/numbers';
 
 /** The quantities that the app can name. A device may send any other. */
@@ -70,14 +71,9 @@ export function getQuantityKey({ quantity, unit }) {
   return `${normalizeSymbol(quantity)} ${normalizeSymbol(unit)}`;
 }
 
-/** Returns a copy of `readings`, oldest first. */
-export function sortReadingsByTime(readings) {
-  return [...readings].sort(
-    (a, b) => Date.parse(a.takenAt) - Date.parse(b.takenAt),
-  );
-}
-
 /** Returns one list of readings, oldest first, for each quantity and unit. */
 export function groupReadingsByQuantity(readings) {
-  return [...groupByKey(sortReadingsByTime(readings), getQuantityKey).values()];
+  return [
+    ...groupByKey(sortByTime(readings, 'takenAt'), getQuantityKey).values(),
+  ];
 }

@@ -1,6 +1,7 @@
 import { formatNumber } from '../utils/numbers';
 import { formatDecimalInput, validateDecimalInput } from './decimalInput';
 import * as limits from './limits';
+import { getLengthError } from './textRules';
 
 /** The fields of SiteData. A field with a `unit` is numeric. */
 export const SITE_FIELDS = {
@@ -48,11 +49,8 @@ export function parseSiteField(name, text, locale) {
     )} to ${formatNumber(max)} ${unit}.`;
     return validateDecimalInput(text, locale, { min, max, rangeMessage });
   }
-  const value = text.trim();
-  if (value.length > maxLength) {
-    return { error: `Shorten this to ${formatNumber(maxLength)} characters.` };
-  }
-  return { value };
+  const error = getLengthError(text, maxLength);
+  return error ? { error } : { value: text.trim() };
 }
 
 export function formatSiteField(name, value, locale) {

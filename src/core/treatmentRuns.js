@@ -1,4 +1,6 @@
+import { MINUTE_MS } from '../utils/dates';
 import { formatNumber } from '../utils/numbers';
+import { listSelectableRecords } from './formValues';
 import { formatMeasurement } from './quantities';
 
 /** How long a unit has to confirm a start or a stop. */
@@ -37,7 +39,7 @@ export function isStartUnconfirmed({ state, startedAt }, nowMs) {
 }
 
 export function getPlannedEndMs({ startedAt, params }) {
-  return Date.parse(startedAt) + params.durationMin * 60000;
+  return Date.parse(startedAt) + params.durationMin * MINUTE_MS;
 }
 
 /** An end that the phone did not observe is never dated after the planned one. */
@@ -70,7 +72,7 @@ export function formatTreatmentParams(params) {
 }
 
 export function listDeviceProfiles(treatmentProfiles, { deviceType }) {
-  return treatmentProfiles
-    .filter(profile => profile.deviceType === deviceType && !profile.isArchived)
-    .sort((a, b) => a.name.localeCompare(b.name));
+  return listSelectableRecords(treatmentProfiles).filter(
+    profile => profile.deviceType === deviceType,
+  );
 }

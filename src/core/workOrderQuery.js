@@ -16,10 +16,3 @@ export function matchesOrderQuery(
       containsAllWords([code, clientName, addressLabel].join(' '), search))
   );
 }
-
-export function sortBySchedule(workOrders, direction) {
-  const sign = direction === 'descending' ? -1 : 1;
-  return [...workOrders].sort(
-    (a, b) => sign * (Date.parse(a.scheduledAt) - Date.parse(b.scheduledAt)),
-  );
-}

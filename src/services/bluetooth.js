@@ -104,7 +104,7 @@ function createLink(peripheralId, { onBytes, onDisconnect }) {
     }
   }
 
-  async function connect() {
+  async function openLink() {
     await getManager().connectToDevice(peripheralId, {
       requestMTU: REQUESTED_MTU,
     });
@@ -136,7 +136,7 @@ function createLink(peripheralId, { onBytes, onDisconnect }) {
   }
 
   /** Also cancels a connection attempt. Never rejects: the link may already be lost. */
-  function disconnect() {
+  function closeLink() {
     isCancelled = true;
     subscriptions.forEach(subscription => subscription.remove());
     return Promise.allSettled([
@@ -145,9 +145,9 @@ function createLink(peripheralId, { onBytes, onDisconnect }) {
   }
 
   return {
-    connect: () => connect().catch(throwDeviceError),
+    openLink: () => openLink().catch(throwDeviceError),
     writeBytes: bytes => writeBytes(bytes).catch(throwDeviceError),
-    disconnect,
+    closeLink,
   };
 }
 

@@ -12,12 +12,11 @@ function openDialog(options) {
 }
 
 /** Android has one dialog for the date and another for the time. Resolves with null if cancelled. */
-async function openDialogs({ mode, value, minimumDate, maximumDate }) {
+async function openDialogs({ mode, value, minimumDate }) {
   const date = await openDialog({
     mode: 'date',
     value,
     minimumDate,
-    maximumDate,
   });
   return date && mode === 'datetime'
     ? openDialog({ mode: 'time', value: date })

@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { isRunOpen } from '../core/treatmentRuns';
 import { findById } from '../utils/arrays';
-import { getCalendarDate } from '../utils/dates';
+import { getCalendarDate, sortByTime } from '../utils/dates';
 import { DISCONNECTED } from './deviceSlice';
 import { selectReferenceData } from './referenceSelectors';
 import { selectReadOnlyReason, selectWorkOrders } from './workOrderSelectors';
@@ -50,17 +50,20 @@ export function selectOpenRun(state, deviceId, nowMs) {
         getCalendarDate(nowMs, timeZone),
       ),
     );
-  return selectWorkOrders(state)
+  const openRuns = selectWorkOrders(state)
     .flatMap(workOrder => workOrder.treatmentRuns)
     .filter(
       run => run.deviceId === deviceId && isRunOpen(run) && canUpdateRun(run),
-    )
-    .sort((a, b) => Date.parse(a.startedAt) - Date.parse(b.startedAt))
-    .at(-1);
+    );
+  return sortByTime(openRuns, 'startedAt').at(-1);
+}
+
+export function getLastStopKey(deviceId) {
+  return `lastStop:${deviceId}`;
 }
 
 /** Returns when this phone told the unit to stop `run`, in milliseconds, or null. */
 export function selectStopSentAtMs(state, run) {
-  const lastStop = state.localData.preferences[`lastStop:${run.deviceId}`];
+  const lastStop = state.localData.preferences[getLastStopKey(run.deviceId)];
   return lastStop?.runId === run.id ? lastStop.sentAtMs : null;
 }

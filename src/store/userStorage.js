@@ -1,13 +1,17 @@
 import { splitIntoChunks } from '../utils/arrays';
+import CodedError from '../utils/CodedError';
 
 // Android's SQLite allows 999 variables in a statement.
 const MAX_BATCH_KEY_COUNT = 500;
 
-export class StorageWriteError extends Error {
+export class StorageWriteError extends CodedError {
   constructor(cause) {
-    super(`Phone storage refused a write: ${cause.message}`, { cause });
+    super(
+      'storage_write_failed',
+      `Phone storage refused a write: ${cause.message}`,
+      { cause },
+    );
     this.name = 'StorageWriteError';
-    this.code = 'storage_write_failed';
   }
 }
 

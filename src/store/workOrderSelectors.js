@@ -1,11 +1,11 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { applyRejectedGasRecords } from '../core/gasState';
 import {
   BRANCH_SCOPE,
   isPendingCompletion,
   listVisibleMutations,
 } from '../core/outboxRules';
+import { applyRejectedGasRecords } from '../core/rejectedGasRecords';
 import {
   getConfirmedStatus,
   getReadOnlyReason,
@@ -13,6 +13,7 @@ import {
 } from '../core/workOrders';
 import { buildWorkOrderView } from '../core/workOrderView';
 import { findById } from '../utils/arrays';
+import { sortByTime } from '../utils/dates';
 import { selectScopeEntries } from './outboxSelectors';
 import { selectReferenceData, selectUser } from './referenceSelectors';
 
@@ -82,13 +83,12 @@ function isOwnOpenWorkOrder(workOrder, userId) {
  * leave under gas. Compare the result shallowly.
  */
 export function selectOwnOpenWorkOrders(state) {
-  return selectWorkOrders(state)
-    .filter(
-      workOrder =>
-        workOrder.hasRejectedGasRecord ||
-        isOwnOpenWorkOrder(workOrder, state.signedInUser.id),
-    )
-    .sort((a, b) => Date.parse(a.scheduledAt) - Date.parse(b.scheduledAt));
+  const workOrders = selectWorkOrders(state).filter(
+    workOrder =>
+      workOrder.hasRejectedGasRecord ||
+      isOwnOpenWorkOrder(workOrder, state.signedInUser.id),
+  );
+  return sortByTime(workOrders, 'scheduledAt');
 }
 
 export function selectReadOnlyReason(state, workOrderId, today) {

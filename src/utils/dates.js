@@ -1,5 +1,7 @@
 import dayjs from 'dayjs';
 
+export const MINUTE_MS = 60000;
+
 const timeFormatter = new Intl.DateTimeFormat(undefined, {
   hour: '2-digit',
   minute: '2-digit',
@@ -47,6 +49,18 @@ export function countDaysBetween(start, end) {
   return dayjs(end).startOf('day').diff(dayjs(start).startOf('day'), 'day');
 }
 
+/**
+ * Returns a copy of `records`, sorted by the instant in `fieldName`. Ties keep their order.
+ *
+ * @param {'ascending' | 'descending'} [direction]
+ */
+export function sortByTime(records, fieldName, direction) {
+  const sign = direction === 'descending' ? -1 : 1;
+  return [...records].sort(
+    (a, b) => sign * (Date.parse(a[fieldName]) - Date.parse(b[fieldName])),
+  );
+}
+
 export function formatTime(instant) {
   return timeFormatter.format(new Date(instant));
 }
@@ -79,9 +93,14 @@ export function formatDateTime(instant, now) {
   return `${formatRelativeDay(instant, now)} at ${formatTime(instant)}`;
 }
 
+/** Returns "12 Jan 2027 at 13:30". */
+export function formatAbsoluteDateTime(instant) {
+  return `${formatDate(instant)} at ${formatTime(instant)}`;
+}
+
 /** Returns the two largest units: "3 d 2 h", "1 h 10 min" or "45 min". */
 export function formatDuration(durationMs) {
-  const minutes = Math.max(0, Math.floor(durationMs / 60000));
+  const minutes = Math.max(0, Math.floor(durationMs / MINUTE_MS));
   const hours = Math.floor(minutes / 60);
   const days = Math.floor(hours / 24);
   if (days > 0) {

@@ -18,6 +18,11 @@ export function joinDetails(parts) {
   return parts.filter(Boolean).join(' · ');
 }
 
+/** Counts as the server does: code points, without surrounding whitespace. */
+export function countCharacters(text) {
+  return [...text.trim()].length;
+}
+
 export function getInitials(name) {
   const words = name.trim().split(/\s+/);
   const outerWords = words.length > 1 ? [words[0], words.at(-1)] : words;

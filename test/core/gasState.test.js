@@ -4,7 +4,7 @@ import {
   isApplicationLocked,
   listClearanceBlockers,
 } from '../../src/core/clearance';
-import { applyRejectedGasRecords } from '../../src/core/gasState';
+import { applyRejectedGasRecords } from '../../src/core/rejectedGasRecords';
 import { buildWorkOrderView } from '../../src/core/workOrderView';
 import { buildWorkOrder, NOW, TECHNICIAN } from '../support/factories';
 import {

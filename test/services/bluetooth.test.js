@@ -34,7 +34,7 @@ const CLIENT_COUNT_AT_IMPORT = BlePlx.createClient.mock.calls.length;
 async function connectLink() {
   const listeners = { onBytes: jest.fn(), onDisconnect: jest.fn() };
   const link = bluetooth.createLink('AA:BB', listeners);
-  await link.connect();
+  await link.openLink();
   return { link, ...listeners };
 }
 
@@ -141,7 +141,7 @@ describe('a link', () => {
     BlePlx.monitorCharacteristicForDevice.mockClear();
     const link = bluetooth.createLink('AA:BB', {});
 
-    await Promise.all([link.connect(), link.disconnect()]);
+    await Promise.all([link.openLink(), link.closeLink()]);
 
     expect(BlePlx.monitorCharacteristicForDevice).not.toHaveBeenCalled();
   });

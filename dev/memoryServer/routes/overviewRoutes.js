@@ -1,10 +1,7 @@
 import { isLicenseExpiring } from '../../../src/core/licenses';
-import {
-  matchesOrderQuery,
-  sortBySchedule,
-} from '../../../src/core/workOrderQuery';
+import { matchesOrderQuery } from '../../../src/core/workOrderQuery';
 import { findById, groupByKey } from '../../../src/utils/arrays';
-import { getCalendarDate } from '../../../src/utils/dates';
+import { getCalendarDate, sortByTime } from '../../../src/utils/dates';
 import { restrictToCoordinators } from '../access';
 import { ATTENTION_RULES, listAttentionOrders } from '../attention';
 import { serializeRequest } from './deletionRequestRoutes';
@@ -32,7 +29,9 @@ function getOverview({ data }) {
     attention: Object.keys(ATTENTION_RULES)
       .map(kind => ({
         kind,
-        ...summarizeRecords(sortBySchedule(listAttentionOrders(data, kind))),
+        ...summarizeRecords(
+          sortByTime(listAttentionOrders(data, kind), 'scheduledAt'),
+        ),
       }))
       .filter(
         ({ kind, count }) => !COMPLETED_KINDS.includes(kind) && count > 0,
@@ -50,12 +49,14 @@ function getOverview({ data }) {
         .map(request => serializeRequest(data, request)),
     ),
     unreviewed: summarizeRecords(
-      listAttentionOrders(data, 'unreviewed')
-        .sort((a, b) => Date.parse(b.completedAt) - Date.parse(a.completedAt))
-        .map(workOrder => ({
-          ...workOrder,
-          pointCount: workOrder.points.length,
-        })),
+      sortByTime(
+        listAttentionOrders(data, 'unreviewed'),
+        'completedAt',
+        'descending',
+      ).map(workOrder => ({
+        ...workOrder,
+        pointCount: workOrder.points.length,
+      })),
     ),
     setup: {
       hasInvitedUser: users.length > 1,
@@ -66,7 +67,7 @@ function getOverview({ data }) {
 }
 
 function listSiteSuggestions({ data, query }) {
-  const sites = sortBySchedule(data.workOrders, 'descending')
+  const sites = sortByTime(data.workOrders, 'scheduledAt', 'descending')
     .filter(workOrder =>
       matchesOrderQuery(workOrder, { search: query.get('search') }),
     )

@@ -1,6 +1,7 @@
 import { buildEmptySnapshot } from '../../../src/core/emptySnapshot';
 import { isWorkOrderOpen } from '../../../src/core/workOrders';
 import { findById } from '../../../src/utils/arrays';
+import { sortByTime } from '../../../src/utils/dates';
 import { generateId } from '../../../src/utils/ids';
 import HttpError from '../HttpError';
 import { putWorkOrder } from '../mutations';
@@ -90,13 +91,14 @@ export const seriesRoutes = {
     const visits = context.data.workOrders.filter(
       visit => (visit.seriesId ?? visit.id) === seriesId,
     );
-    const completedVisits = visits
-      .filter(visit => visit.status === 'completed')
-      .sort((a, b) => Date.parse(a.completedAt) - Date.parse(b.completedAt));
-    const openVisits = visits
-      .filter(isWorkOrderOpen)
-      .sort((a, b) => Date.parse(a.scheduledAt) - Date.parse(b.scheduledAt))
-      .map(visit => pickFields(visit, OPEN_VISIT_FIELDS));
+    const completedVisits = sortByTime(
+      visits.filter(visit => visit.status === 'completed'),
+      'completedAt',
+    );
+    const openVisits = sortByTime(
+      visits.filter(isWorkOrderOpen),
+      'scheduledAt',
+    ).map(visit => pickFields(visit, OPEN_VISIT_FIELDS));
     return { ...buildTrend(completedVisits), openVisits };
   },
 };

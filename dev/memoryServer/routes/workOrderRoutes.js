@@ -1,7 +1,5 @@
-import {
-  matchesOrderQuery,
-  sortBySchedule,
-} from '../../../src/core/workOrderQuery';
+import { matchesOrderQuery } from '../../../src/core/workOrderQuery';
+import { sortByTime } from '../../../src/utils/dates';
 import { getVisibleWorkOrder, requireCoordinator } from '../access';
 import { listAttentionOrders } from '../attention';
 import { buildPage } from '../pagination';
@@ -23,7 +21,10 @@ function listWorkOrders({ data, user, query }) {
       (!filters.licenseId || workOrder.licenseId === filters.licenseId) &&
       matchesOrderQuery(workOrder, filters),
   );
-  return buildPage(sortBySchedule(workOrders, filters.direction), query);
+  return buildPage(
+    sortByTime(workOrders, 'scheduledAt', filters.direction),
+    query,
+  );
 }
 
 export const workOrderRoutes = {

@@ -36,7 +36,7 @@ export function createConnection({
     }
     closeError = error;
     abortController.abort();
-    link?.disconnect();
+    link?.closeLink();
     onClose();
   }
 
@@ -84,7 +84,7 @@ export function createConnection({
       onBytes: handleBytes,
       onDisconnect: () => closeConnection(),
     });
-    const { mtu } = await link.connect();
+    const { mtu } = await link.openLink();
     packetBytes = mtu - ATT_HEADER_BYTES;
   }
 

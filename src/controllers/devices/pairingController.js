@@ -7,11 +7,12 @@ import { updateConnection } from '../../store/deviceSlice';
 import { selectScopeEntries } from '../../store/outboxSelectors';
 import { selectReferenceData } from '../../store/referenceSelectors';
 import { findById } from '../../utils/arrays';
+import { MINUTE_MS } from '../../utils/dates';
 import { createSerialQueue } from '../../utils/serialQueue';
 import { computeUuidV5 } from '../../utils/uuidV5';
 
 const STATUS_SAVE_INTERVAL_MS = 60000;
-export const STATUS_REPORT_INTERVAL_MS = 30 * 60000;
+export const STATUS_REPORT_INTERVAL_MS = 30 * MINUTE_MS;
 
 /** Remembers the devices of this phone, and keeps the branch's record of each one current. */
 export function createPairingController({

@@ -5,7 +5,11 @@ import {
   isRunOpen,
   isStopIgnored,
 } from '../../core/treatmentRuns';
-import { selectOpenRun, selectStopSentAtMs } from '../../store/deviceSelectors';
+import {
+  getLastStopKey,
+  selectOpenRun,
+  selectStopSentAtMs,
+} from '../../store/deviceSelectors';
 import { updateConnection } from '../../store/deviceSlice';
 import { putPreferences } from '../../store/localDataSlice';
 import { StorageWriteError } from '../../store/userStorage';
@@ -94,7 +98,7 @@ export function createTreatmentController({
 
   /** The stop has happened even if storage refuses it, so the store gets it in either case. */
   function recordStop(deviceId, lastStop) {
-    const name = `lastStop:${deviceId}`;
+    const name = getLastStopKey(deviceId);
     store.dispatch(putPreferences({ [name]: lastStop }));
     return Promise.allSettled([savePreference(name, lastStop)]);
   }

@@ -8,8 +8,7 @@ import FormField from '../../controls/FormField';
 import FormTextField from '../../controls/FormTextField';
 import SelectField from '../../controls/SelectField';
 import { getOnlyId } from '../../core/formValues';
-import { MAX_NAME_LENGTH } from '../../core/limits';
-import { buildTextRules } from '../../core/textRules';
+import { buildNameRules } from '../../core/textRules';
 import { listUserOptions } from '../../core/users';
 import useRecordForm from '../../hooks/useRecordForm';
 import useReferenceData from '../../hooks/useReferenceData';
@@ -17,14 +16,8 @@ import useSession from '../../hooks/useSession';
 import { SPACING } from '../../themes/tokens';
 import { findById } from '../../utils/arrays';
 
-const TYPE_RULES = buildTextRules({
-  maxLength: MAX_NAME_LENGTH,
-  requiredMessage: 'Enter the type, such as Fumigation.',
-});
-const NUMBER_RULES = buildTextRules({
-  maxLength: MAX_NAME_LENGTH,
-  requiredMessage: 'Enter the number on the license.',
-});
+const TYPE_RULES = buildNameRules('Enter the type, such as Fumigation.');
+const NUMBER_RULES = buildNameRules('Enter the number on the license.');
 
 function parseValues(values) {
   return { ...values, type: values.type.trim(), number: values.number.trim() };

@@ -8,7 +8,7 @@ import DateTimeField from '../../controls/DateTimeField';
 import FormField from '../../controls/FormField';
 import FormTextField from '../../controls/FormTextField';
 import SelectField from '../../controls/SelectField';
-import { listOptions } from '../../core/formValues';
+import { listOptions, listSelectableRecords } from '../../core/formValues';
 import { MAX_NOTES_LENGTH } from '../../core/limits';
 import { REPEAT_INTERVALS } from '../../core/repeatIntervals';
 import { buildTextRules } from '../../core/textRules';
@@ -46,10 +46,10 @@ const WorkOrderFormScreen = ({ navigation, route }) => {
   const hasTypeTarget = Boolean(
     findById(treatmentTypes, treatmentTypeId)?.exposureTarget,
   );
-  const treatmentOptions = treatmentTypes
-    .filter(type => !type.isArchived || type.id === workOrder?.treatmentTypeId)
-    .map(type => ({ value: type.id, label: type.name }))
-    .sort((a, b) => a.label.localeCompare(b.label));
+  const treatmentOptions = listSelectableRecords(
+    treatmentTypes,
+    workOrder?.treatmentTypeId,
+  ).map(type => ({ value: type.id, label: type.name }));
 
   return (
     <FormScreen

@@ -1,7 +1,8 @@
 import { buildEmptySnapshot } from '../../core/emptySnapshot';
 import { isPending, listVisibleMutations } from '../../core/outboxRules';
-import { matchesOrderQuery, sortBySchedule } from '../../core/workOrderQuery';
+import { matchesOrderQuery } from '../../core/workOrderQuery';
 import { buildWorkOrderView } from '../../core/workOrderView';
+import { sortByTime } from '../../utils/dates';
 
 /**
  * Applies outbox `entries` to the newer of a listed `summary` and a pulled `snapshot`. Either can
@@ -52,8 +53,9 @@ export function listOrderRows({
   }
   return [
     ...rows.filter(row => !row.code),
-    ...sortBySchedule(
+    ...sortByTime(
       rows.filter(row => row.code),
+      'scheduledAt',
       query.direction,
     ),
   ];

@@ -4,20 +4,13 @@ import FormDecimalField from '../../controls/FormDecimalField';
 import FormField from '../../controls/FormField';
 import FormTextField from '../../controls/FormTextField';
 import { formatDecimalField, parseDecimalField } from '../../core/decimalRules';
-import {
-  MAX_NAME_LENGTH,
-  MAX_RETENTION_YEARS,
-  MIN_RETENTION_YEARS,
-} from '../../core/limits';
-import { buildTextRules } from '../../core/textRules';
+import { MAX_RETENTION_YEARS, MIN_RETENTION_YEARS } from '../../core/limits';
+import { buildNameRules } from '../../core/textRules';
 import useReferenceData from '../../hooks/useReferenceData';
 import useSetupForm from '../../hooks/useSetupForm';
 import TimeZoneField from './controls/TimeZoneField';
 
-const NAME_RULES = buildTextRules({
-  maxLength: MAX_NAME_LENGTH,
-  requiredMessage: 'Enter the name of the branch.',
-});
+const NAME_RULES = buildNameRules('Enter the name of the branch.');
 
 function parseValues({ name, timeZone, retentionYears }) {
   return {

@@ -17,16 +17,13 @@ import {
   parseDurationField,
 } from '../../core/durationInput';
 import { listOptions } from '../../core/formValues';
-import { MAX_NAME_LENGTH, MAX_UNIT_LENGTH } from '../../core/limits';
+import { MAX_UNIT_LENGTH } from '../../core/limits';
 import { MAX_MEASURED_MAGNITUDE } from '../../core/quantities';
-import { buildTextRules } from '../../core/textRules';
+import { buildNameRules, buildTextRules } from '../../core/textRules';
 import useReferenceRecord from '../../hooks/useReferenceRecord';
 import useSetupForm from '../../hooks/useSetupForm';
 
-const NAME_RULES = buildTextRules({
-  maxLength: MAX_NAME_LENGTH,
-  requiredMessage: 'Enter a name, such as Bed bug heat.',
-});
+const NAME_RULES = buildNameRules('Enter a name, such as Bed bug heat.');
 const UNIT_RULES = buildTextRules({
   maxLength: MAX_UNIT_LENGTH,
   requiredMessage: 'Enter the unit, such as °C.',

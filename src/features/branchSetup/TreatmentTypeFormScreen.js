@@ -14,15 +14,11 @@ import {
   formatExposureTargetFields,
   parseExposureTargetFields,
 } from '../../core/exposureTargetInput';
-import { MAX_NAME_LENGTH } from '../../core/limits';
-import { buildTextRules } from '../../core/textRules';
+import { buildNameRules } from '../../core/textRules';
 import useReferenceRecord from '../../hooks/useReferenceRecord';
 import useSetupForm from '../../hooks/useSetupForm';
 
-const NAME_RULES = buildTextRules({
-  maxLength: MAX_NAME_LENGTH,
-  requiredMessage: 'Enter a name, such as Heat treatment.',
-});
+const NAME_RULES = buildNameRules('Enter a name, such as Heat treatment.');
 const NEW_TYPE = {
   name: '',
   requiresPlan: false,

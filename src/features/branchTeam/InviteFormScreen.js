@@ -8,16 +8,12 @@ import SegmentedControl from '../../controls/SegmentedControl';
 import { EMAIL_RULES, INVALID_EMAIL_MESSAGE } from '../../core/email';
 import { getErrorMessage } from '../../core/errorMessages';
 import { listOptions } from '../../core/formValues';
-import { MAX_NAME_LENGTH } from '../../core/limits';
-import { buildTextRules } from '../../core/textRules';
+import { buildNameRules } from '../../core/textRules';
 import { ROLES } from '../../core/users';
 import useFormSubmission from '../../hooks/useFormSubmission';
 import useSession from '../../hooks/useSession';
 
-const NAME_RULES = buildTextRules({
-  maxLength: MAX_NAME_LENGTH,
-  requiredMessage: 'Enter their name.',
-});
+const NAME_RULES = buildNameRules('Enter their name.');
 const ROLE_HINTS = {
   technician: 'Sees and carries out only their own orders.',
   coordinator: 'Sees every order, and manages the team and the setup.',

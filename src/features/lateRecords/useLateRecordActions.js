@@ -1,6 +1,9 @@
 import { useState } from 'react';
 import { addLateRecords, dismissLateRecords } from '../../api/lateRecordsApi';
-import { GAS_DISMISSAL_WARNING, hasGasRecord } from '../../core/gasState';
+import {
+  GAS_DISMISSAL_WARNING,
+  hasGasRecord,
+} from '../../core/rejectedGasRecords';
 import useAction from '../../hooks/useAction';
 import useConfirmation from '../../hooks/useConfirmation';
 import useReferenceData from '../../hooks/useReferenceData';

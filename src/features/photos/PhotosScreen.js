@@ -8,6 +8,7 @@ import { listVisitPhotos } from '../../core/photos';
 import useReadOnlyReason from '../../hooks/useReadOnlyReason';
 import useWorkOrder from '../../hooks/useWorkOrder';
 import { findById } from '../../utils/arrays';
+import { sortByTime } from '../../utils/dates';
 import AddPhotoControl from './controls/AddPhotoControl';
 import CaptionSheet from './controls/CaptionSheet';
 import FailedUploadBanner from './controls/FailedUploadBanner';
@@ -22,8 +23,10 @@ const PhotosScreen = ({ route }) => {
   const [editedPhotoId, setEditedPhotoId] = useState(null);
 
   // Newest first, so that a new photo appears beside the button that added it.
-  const photos = listVisitPhotos(workOrder.photos).sort(
-    (a, b) => Date.parse(b.takenAt) - Date.parse(a.takenAt),
+  const photos = sortByTime(
+    listVisitPhotos(workOrder.photos),
+    'takenAt',
+    'descending',
   );
   const viewedPhoto = findById(photos, viewedPhotoId);
   const editedPhoto = findById(photos, editedPhotoId);

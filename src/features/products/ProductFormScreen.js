@@ -5,16 +5,12 @@ import FormCheckboxRow from '../../controls/FormCheckboxRow';
 import FormDecimalField from '../../controls/FormDecimalField';
 import FormTextField from '../../controls/FormTextField';
 import RowCard from '../../controls/RowCard';
-import { MAX_NAME_LENGTH, MAX_UNIT_LENGTH } from '../../core/limits';
-import { buildTextRules } from '../../core/textRules';
+import { MAX_UNIT_LENGTH } from '../../core/limits';
+import { buildNameRules, buildTextRules } from '../../core/textRules';
 import useReferenceRecord from '../../hooks/useReferenceRecord';
 import useSetupForm from '../../hooks/useSetupForm';
 import FumigantFields from './controls/FumigantFields';
 import { buildFormValues, NEW_PRODUCT, parseValues } from './productForm';
-
-function buildNameRules(requiredMessage) {
-  return buildTextRules({ maxLength: MAX_NAME_LENGTH, requiredMessage });
-}
 
 const ProductFormScreen = ({ route }) => {
   const product = useReferenceRecord('products', route.params?.recordId);

@@ -2,16 +2,12 @@ import { useForm } from 'react-hook-form';
 import { updateDisplayName } from '../../api/profileApi';
 import FormScreen from '../../components/FormScreen';
 import FormTextField from '../../controls/FormTextField';
-import { MAX_NAME_LENGTH } from '../../core/limits';
-import { buildTextRules } from '../../core/textRules';
+import { buildNameRules } from '../../core/textRules';
 import useFormSubmission from '../../hooks/useFormSubmission';
 import useSession from '../../hooks/useSession';
 import useUser from '../../hooks/useUser';
 
-const NAME_RULES = buildTextRules({
-  maxLength: MAX_NAME_LENGTH,
-  requiredMessage: 'Enter your name.',
-});
+const NAME_RULES = buildNameRules('Enter your name.');
 
 const DisplayNameFormScreen = () => {
   const { api, sync, getNowMs } = useSession();

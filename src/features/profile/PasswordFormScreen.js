@@ -7,10 +7,11 @@ import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from '../../core/limits';
 import useFormSubmission from '../../hooks/useFormSubmission';
 import useSession from '../../hooks/useSession';
 import useUser from '../../hooks/useUser';
+import { countCharacters } from '../../utils/text';
 
 const PASSWORD_RULES = {
   validate: password => {
-    const { length } = [...password.trim()];
+    const length = countCharacters(password);
     if (length < MIN_PASSWORD_LENGTH) {
       return `Use at least ${MIN_PASSWORD_LENGTH} characters.`;
     }

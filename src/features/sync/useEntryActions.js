@@ -1,6 +1,7 @@
 import { useStore } from 'react-redux';
-import { GAS_DISMISSAL_WARNING, GAS_RECORD_TYPES } from '../../core/gasState';
+import { GAS_RECORD_TYPES } from '../../core/gasState';
 import { isUnsent, isUpload } from '../../core/outboxRules';
+import { GAS_DISMISSAL_WARNING } from '../../core/rejectedGasRecords';
 import useAction from '../../hooks/useAction';
 import useConfirmation from '../../hooks/useConfirmation';
 import useResendEntries from '../../hooks/useResendEntries';

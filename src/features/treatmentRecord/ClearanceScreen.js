@@ -13,7 +13,7 @@ import {
   listPointChecks,
   MAX_READING_AGE_MS,
 } from '../../core/clearance';
-import { listIssuedChecks } from '../../core/gasState';
+import { listIssuedChecks } from '../../core/issuedClearance';
 import useNow from '../../hooks/useNow';
 import useReadOnlyReason from '../../hooks/useReadOnlyReason';
 import useWorkOrder from '../../hooks/useWorkOrder';

@@ -5,9 +5,9 @@ import DateTimeField from '../../controls/DateTimeField';
 import FormField from '../../controls/FormField';
 import FormTextField from '../../controls/FormTextField';
 import SelectField from '../../controls/SelectField';
-import { MAX_NAME_LENGTH } from '../../core/limits';
+import { listSelectableRecords } from '../../core/formValues';
 import { formatActiveIngredient } from '../../core/products';
-import { buildTextRules } from '../../core/textRules';
+import { buildNameRules } from '../../core/textRules';
 import useFormSubmission from '../../hooks/useFormSubmission';
 import useReferenceData from '../../hooks/useReferenceData';
 import useSession from '../../hooks/useSession';
@@ -39,14 +39,14 @@ const ProductApplicationFormScreen = ({ route }) => {
     referenceData.products,
     useWatch({ control, name: 'productId' }),
   );
-  const options = referenceData.products
-    .filter(item => !item.isArchived || item === product)
-    .map(item => ({
-      value: item.id,
-      label: item.name,
-      detail: formatActiveIngredient(item),
-    }))
-    .sort((a, b) => a.label.localeCompare(b.label));
+  const options = listSelectableRecords(
+    referenceData.products,
+    product?.id,
+  ).map(item => ({
+    value: item.id,
+    label: item.name,
+    detail: formatActiveIngredient(item),
+  }));
 
   const { submitForm } = useFormSubmission(form, {
     successMessage: 'Product recorded',
@@ -118,7 +118,7 @@ const ProductApplicationFormScreen = ({ route }) => {
           <FormTextField
             key={fieldProps.name}
             control={control}
-            rules={buildTextRules({ maxLength: MAX_NAME_LENGTH })}
+            rules={buildNameRules()}
             onNext={nextField && (() => form.setFocus(nextField.name))}
             {...fieldProps}
           />

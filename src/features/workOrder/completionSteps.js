@@ -3,6 +3,7 @@ import {
   listUncheckedPoints,
   MIN_OUTLINE_VERTEX_COUNT,
 } from '../../core/completion';
+import { listVisitPhotos } from '../../core/photos';
 import { SITE_FIELDS } from '../../core/siteFields';
 import { formatNumber } from '../../utils/numbers';
 import { formatCount, formatList, joinDetails } from '../../utils/text';
@@ -76,7 +77,7 @@ function describePhotoStep({ photos }, missing) {
   return buildDoneStep(
     'Photos',
     'Photos',
-    formatCount(photos.filter(photo => !photo.isInherited).length, 'photo'),
+    formatCount(listVisitPhotos(photos).length, 'photo'),
   );
 }
 

@@ -8,9 +8,9 @@ const READ_COMMAND = { cmd: 'read', mode: 'stream' };
 
 async function openConnection(writeBytes) {
   const link = {
-    connect: async () => ({ mtu: 23 }),
+    openLink: async () => ({ mtu: 23 }),
     writeBytes: jest.fn(writeBytes),
-    disconnect: jest.fn(),
+    closeLink: jest.fn(),
   };
   const connection = createConnection({
     bluetooth: { requirePoweredOn: jest.fn(), createLink: () => link },
@@ -47,6 +47,6 @@ test.each([
     ]);
 
     expect(link.writeBytes).toHaveBeenCalledTimes(1);
-    expect(link.disconnect).toHaveBeenCalledTimes(1);
+    expect(link.closeLink).toHaveBeenCalledTimes(1);
   },
 );

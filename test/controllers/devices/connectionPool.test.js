@@ -31,7 +31,7 @@ test('connects two devices at once with one scan', async () => {
 
 test('one timeout covers the scan and a discovery that never ends', async () => {
   const { session, services } = await openTestSession();
-  const link = { connect: () => new Promise(() => {}), disconnect: jest.fn() };
+  const link = { openLink: () => new Promise(() => {}), closeLink: jest.fn() };
   jest.spyOn(services.bluetooth, 'createLink').mockReturnValue(link);
   const handleError = jest.fn();
 
@@ -43,7 +43,7 @@ test('one timeout covers the scan and a discovery that never ends', async () => 
   expect(handleError.mock.calls).toMatchObject([
     [{ code: 'device_not_found' }],
   ]);
-  expect(link.disconnect).toHaveBeenCalled();
+  expect(link.closeLink).toHaveBeenCalled();
 });
 
 test('stops scanning after the timeout', async () => {

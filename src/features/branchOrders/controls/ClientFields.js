@@ -8,15 +8,12 @@ import Icon from '../../../controls/Icon';
 import ListRow from '../../../controls/ListRow';
 import RowCard from '../../../controls/RowCard';
 import { MAX_ADDRESS_LENGTH, MAX_NAME_LENGTH } from '../../../core/limits';
-import { buildTextRules } from '../../../core/textRules';
+import { buildNameRules, buildTextRules } from '../../../core/textRules';
 import useSession from '../../../hooks/useSession';
 import useDebouncedValue from '../useDebouncedValue';
 
 const MAX_SUGGESTION_COUNT = 3;
-const CLIENT_RULES = buildTextRules({
-  maxLength: MAX_NAME_LENGTH,
-  requiredMessage: 'Enter the client’s name.',
-});
+const CLIENT_RULES = buildNameRules('Enter the client’s name.');
 const ADDRESS_RULES = buildTextRules({
   maxLength: MAX_ADDRESS_LENGTH,
   requiredMessage: 'Enter the address of the site.',

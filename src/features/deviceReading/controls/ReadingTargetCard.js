@@ -9,13 +9,10 @@ import RowCard from '../../../controls/RowCard';
 import { CONNECTION_LABELS, formatDeviceName } from '../../../core/devices';
 import { DEVICE_TYPES } from '../../../core/deviceTypes';
 import { formatPointName } from '../../../core/points';
-import {
-  formatMeasurement,
-  sortReadingsByTime,
-} from '../../../core/quantities';
+import { formatMeasurement } from '../../../core/quantities';
 import useSession from '../../../hooks/useSession';
 import useTreatmentType from '../../../hooks/useTreatmentType';
-import { formatDateTime } from '../../../utils/dates';
+import { formatDateTime, sortByTime } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
 import PointSheet from './PointSheet';
 
@@ -27,7 +24,7 @@ function describeConnection({ status, batteryPct }) {
 }
 
 function describeLastReading(readings, nowMs) {
-  const reading = sortReadingsByTime(readings).at(-1);
+  const reading = sortByTime(readings, 'takenAt').at(-1);
   if (!reading) {
     return 'No readings yet';
   }

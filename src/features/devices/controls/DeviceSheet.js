@@ -4,17 +4,15 @@ import Button from '../../../controls/Button';
 import FormTextField from '../../../controls/FormTextField';
 import Sheet from '../../../controls/Sheet';
 import { formatDeviceName } from '../../../core/devices';
-import { MAX_NAME_LENGTH } from '../../../core/limits';
-import { buildTextRules } from '../../../core/textRules';
+import { buildNameRules } from '../../../core/textRules';
 import useAction from '../../../hooks/useAction';
 import useConfirmation from '../../../hooks/useConfirmation';
 import useSession from '../../../hooks/useSession';
 import useSheetDiscardGuard from '../../../hooks/useSheetDiscardGuard';
 
-const MODEL_RULES = buildTextRules({
-  maxLength: MAX_NAME_LENGTH,
-  requiredMessage: 'Enter the model that is printed on the device.',
-});
+const MODEL_RULES = buildNameRules(
+  'Enter the model that is printed on the device.',
+);
 
 /** Edits a paired device's model, disconnects it or forgets it. */
 const DeviceSheet = ({ device, hasOpenRun, onClose }) => {

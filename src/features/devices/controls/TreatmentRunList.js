@@ -8,6 +8,7 @@ import useReferenceData from '../../../hooks/useReferenceData';
 import useSession from '../../../hooks/useSession';
 import { selectOpenRun } from '../../../store/deviceSelectors';
 import { findById } from '../../../utils/arrays';
+import { sortByTime } from '../../../utils/dates';
 
 /** The order's runs, newest first, except those that the card of one of `devices` shows. */
 const TreatmentRunList = ({ runs, devices, isReadOnly }) => {
@@ -17,9 +18,11 @@ const TreatmentRunList = ({ runs, devices, isReadOnly }) => {
     state => devices.map(({ id }) => selectOpenRun(state, id, getNowMs())?.id),
     shallowEqual,
   );
-  const listedRuns = runs
-    .filter(run => !shownRunIds.includes(run.id))
-    .sort((a, b) => Date.parse(b.startedAt) - Date.parse(a.startedAt));
+  const listedRuns = sortByTime(
+    runs.filter(run => !shownRunIds.includes(run.id)),
+    'startedAt',
+    'descending',
+  );
 
   return (
     <>

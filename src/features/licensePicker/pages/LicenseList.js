@@ -3,6 +3,7 @@ import Button from '../../../controls/Button';
 import EmptyState from '../../../controls/EmptyState';
 import ErrorState from '../../../controls/ErrorState';
 import SkeletonList from '../../../controls/SkeletonList';
+import { listHeldLicenses } from '../../../core/assignment';
 import useOwnOpenWorkOrders from '../../../hooks/useOwnOpenWorkOrders';
 import useReferenceData from '../../../hooks/useReferenceData';
 import useSyncNow from '../../../hooks/useSyncNow';
@@ -32,9 +33,7 @@ const LicenseList = ({ onOpen }) => {
     return <SkeletonList cardCount={2} />;
   }
 
-  const ownLicenses = licenses
-    .filter(license => license.holderId === user.id)
-    .sort((a, b) => b.expiresAt.localeCompare(a.expiresAt));
+  const ownLicenses = listHeldLicenses(licenses, user.id);
   if (ownLicenses.length === 0) {
     const hint =
       user.role === 'coordinator'

@@ -11,6 +11,7 @@ import useAction from '../../../hooks/useAction';
 import useSaveEdit from '../../../hooks/useSaveEdit';
 import useSheetDiscardGuard from '../../../hooks/useSheetDiscardGuard';
 import { RADII, SPACING } from '../../../themes/tokens';
+import { countCharacters } from '../../../utils/text';
 
 const CAPTION_RULES = buildTextRules({ maxLength: MAX_CAPTION_LENGTH });
 
@@ -26,7 +27,7 @@ const CaptionSheet = ({ workOrderId, photo, onTakeAnother, onClose }) => {
     hasUnsavedInput: isDirty,
     onClose,
   });
-  const characterCount = [...watch('caption').trim()].length;
+  const characterCount = countCharacters(watch('caption'));
 
   const saveCaption = caption =>
     saveEdit({

@@ -1,6 +1,9 @@
 import Card from '../../../controls/Card';
 import IconText from '../../../controls/IconText';
-import { groupReadingsByQuantity } from '../../../core/quantities';
+import {
+  getQuantityKey,
+  groupReadingsByQuantity,
+} from '../../../core/quantities';
 import useWorkOrder from '../../../hooks/useWorkOrder';
 import ReadingHistoryCard from '../items/ReadingHistoryCard';
 
@@ -20,7 +23,7 @@ const ReadingHistory = ({ workOrderId, pointId }) => {
   }
   return groups.map(group => (
     <ReadingHistoryCard
-      key={`${group[0].quantity} ${group[0].unit}`}
+      key={getQuantityKey(group[0])}
       workOrderId={workOrderId}
       readings={group}
     />

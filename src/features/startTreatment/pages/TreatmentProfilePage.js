@@ -20,7 +20,7 @@ import useReadOnlyReason from '../../../hooks/useReadOnlyReason';
 import useReferenceData from '../../../hooks/useReferenceData';
 import useTreatmentType from '../../../hooks/useTreatmentType';
 import { findById } from '../../../utils/arrays';
-import { formatDateTime } from '../../../utils/dates';
+import { formatDateTime, MINUTE_MS } from '../../../utils/dates';
 import { formatNumber } from '../../../utils/numbers';
 import LaunchBar from '../controls/LaunchBar';
 
@@ -38,7 +38,7 @@ const ProfileParams = ({ params }) => {
         />
         <DetailRow
           label="Would end"
-          value={formatDateTime(nowMs + params.durationMin * 60000, nowMs)}
+          value={formatDateTime(nowMs + params.durationMin * MINUTE_MS, nowMs)}
         />
       </RowCard>
     </>
