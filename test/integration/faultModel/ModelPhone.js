@@ -6,6 +6,7 @@ import { selectAllEntries } from '../../../src/store/outboxSelectors';
 import { selectWorkOrder } from '../../../src/store/workOrderSelectors';
 import { createFaultInjector } from './faultInjector';
 import { createModelFetch } from './modelNetwork';
+import { createResultMonitor } from './resultMonitor';
 import { createScreenMonitor } from './screenMonitor';
 
 /** The app's real session on fake storage, which outlives each app process. */
@@ -19,6 +20,9 @@ export default class ModelPhone {
   deliverResponse = () => {};
   violations = [];
   screen = createScreenMonitor(message => this.violations.push(message));
+  observeResponse = createResultMonitor(message =>
+    this.violations.push(message),
+  );
 
   constructor({ account, apiBaseUrl, workOrderId }) {
     this.account = account;
@@ -63,6 +67,7 @@ export default class ModelPhone {
       fetch: createModelFetch({
         injector: this.injector,
         isTokenExpired: () => this.isTokenExpired,
+        onResponse: this.observeResponse,
         onViolation: message => this.violations.push(message),
       }),
     });

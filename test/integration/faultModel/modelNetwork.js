@@ -1,7 +1,7 @@
 const TARGETS_BY_PATH = { '/sync/pull': 'pull', '/photos': 'upload' };
 
 /** Returns a function that sends a copy of `request` each time that it is called. */
-async function recordRequest(request, { isTokenExpired }) {
+async function recordRequest(request, { isTokenExpired, onResponse }) {
   const body = await request.arrayBuffer();
   const headers = new Headers(request.headers);
   if (isTokenExpired) {
@@ -10,12 +10,19 @@ async function recordRequest(request, { isTokenExpired }) {
   return async function sendCopy() {
     const { url, method } = request;
     const response = await fetch(url, { method, headers, body });
-    return new Response(await response.text(), { status: response.status });
+    const responseBody = await response.json();
+    onResponse(responseBody);
+    return Response.json(responseBody, { status: response.status });
   };
 }
 
 /** Returns the `fetch` of one app process, which reaches the real API through `injector`. */
-export function createModelFetch({ injector, isTokenExpired, onViolation }) {
+export function createModelFetch({
+  injector,
+  isTokenExpired,
+  onResponse,
+  onViolation,
+}) {
   let isRequestActive = false;
 
   return async function sendRequest(request) {
@@ -31,6 +38,7 @@ export function createModelFetch({ injector, isTokenExpired, onViolation }) {
       const target = TARGETS_BY_PATH[new URL(request.url).pathname] ?? 'push';
       const sendCopy = await recordRequest(request, {
         isTokenExpired: isTokenExpired(),
+        onResponse,
       });
       return await injector.runCall(target, sendCopy);
     } finally {
