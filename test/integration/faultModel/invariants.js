@@ -1,7 +1,6 @@
 /** What must hold once every fault has ended and every phone has synced. */
 import { isDeepStrictEqual } from 'node:util';
 import { isPendingCompletion, isUnsent } from '../../../src/core/outboxRules';
-import { getConfirmedStatus } from '../../../src/core/workOrders';
 import { isSameEdit } from './ledger';
 import { getFieldKey, getViewValues, listRecords } from './viewValues';
 
@@ -137,6 +136,11 @@ function listStuckEntries({ phones }) {
     .map(({ mutation, state }) => `${mutation.type} stayed ${state}`);
 }
 
+/** Omits the effect of a waiting Complete, which has none behind a rejected Start. */
+function getSyncedStatus({ status, isCompletionPending }) {
+  return isCompletionPending && status === 'completed' ? 'in_progress' : status;
+}
+
 function listDivergentViews({ phones, snapshot, serverValues }) {
   function hasConverged(phone) {
     const { id, role } = phone.account.user;
@@ -147,7 +151,7 @@ function listDivergentViews({ phones, snapshot, serverValues }) {
     return (
       !workOrder.isRemoved &&
       isDeepStrictEqual(
-        { ...getViewValues(workOrder), status: getConfirmedStatus(workOrder) },
+        { ...getViewValues(workOrder), status: getSyncedStatus(workOrder) },
         serverValues,
       )
     );
