@@ -13,15 +13,19 @@ import { drawSitePicture } from './fakes/sitePicture';
 import { createSimulator } from './simulator/simulator';
 import SimulatorPanel from './simulator/SimulatorPanel';
 
-/** The browser scrolls an overlay to a field that is focused while its sheet still slides in. */
-function resetOverlayScroll({ target }) {
-  if (target.firstElementChild?.role === 'dialog') {
+/**
+ * Unlike a phone, a browser scrolls a clipping view to reveal a focused field, which displaces a
+ * sheet that is still sliding in.
+ */
+function resetClippedScroll({ target }) {
+  if (getComputedStyle(target).overflowY === 'hidden') {
     target.scrollTop = 0;
   }
 }
 
 async function startPreview() {
-  window.addEventListener('scroll', resetOverlayScroll, { capture: true });
+  const root = document.getElementById('root');
+  root.addEventListener('scroll', resetClippedScroll, { capture: true });
   const simulator = createSimulator({ isOffline: !navigator.onLine });
   window.addEventListener('offline', () =>
     simulator.setState({ isOffline: true }),
@@ -54,7 +58,7 @@ async function startPreview() {
 
   AppRegistry.registerComponent('Preview', () => App);
   AppRegistry.runApplication('Preview', {
-    rootTag: document.getElementById('root'),
+    rootTag: root,
     initialProps: { services },
   });
   createRoot(document.getElementById('simulator')).render(
@@ -63,15 +67,3 @@ async function startPreview() {
 }
 
 startPreview();
-
-// Unlike a phone, a browser scrolls a clipping view to reveal a focused field, which displaces a
-// sheet that is still sliding in.
-document.getElementById('root').addEventListener(
-  'scroll',
-  ({ target }) => {
-    if (getComputedStyle(target).overflowY === 'hidden') {
-      target.scrollTop = 0;
-    }
-  },
-  { capture: true },
-);

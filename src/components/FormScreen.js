@@ -1,13 +1,12 @@
 import { useFormState } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { useSelector } from 'react-redux';
-import Banner from '../controls/Banner';
 import BottomBar from '../controls/BottomBar';
 import Button from '../controls/Button';
 import FieldError from '../controls/FieldError';
 import Screen from '../controls/Screen';
 import ScreenScrollView from '../controls/ScreenScrollView';
 import { SPACING } from '../themes/tokens';
+import ConnectionRequiredBanner from './ConnectionRequiredBanner';
 import ScreenHeader from './ScreenHeader';
 
 /** The layout of a form that useFormSubmission saves. An `isOnlineOnly` form bypasses the outbox. */
@@ -21,7 +20,6 @@ const FormScreen = ({
   children,
 }) => {
   const { errors, isSubmitting } = useFormState({ control });
-  const isOnline = useSelector(state => state.sync.isOnline);
   const hasErrors = Object.keys(errors).length > 0;
 
   return (
@@ -35,14 +33,7 @@ const FormScreen = ({
         {children}
       </ScreenScrollView>
       <BottomBar>
-        {isOnlineOnly && !isOnline && (
-          <Banner
-            isInline
-            tone="warning"
-            icon="wifi-off"
-            message="This needs a connection."
-          />
-        )}
+        {isOnlineOnly && <ConnectionRequiredBanner />}
         {hasErrors && (
           <FieldError
             message={errors.root?.message ?? 'Check the marked fields.'}

@@ -6,6 +6,7 @@ import {
   isUnsent,
   isUpload,
 } from '../core/outboxRules';
+import useIsOnline from '../hooks/useIsOnline';
 import { selectScopeEntries } from '../store/outboxSelectors';
 import { formatCount } from '../utils/text';
 
@@ -29,7 +30,7 @@ function describeWait(entries, isOnline) {
 /** Says what an unsent Complete waits for. */
 const PendingCompletionBanner = ({ workOrderId, ...bannerProps }) => {
   const entries = useSelector(state => selectScopeEntries(state, workOrderId));
-  const isOnline = useSelector(state => state.sync.isOnline);
+  const isOnline = useIsOnline();
   const otherEntries = entries.filter(
     entry => isUnsent(entry) && !isPendingCompletion(entry),
   );

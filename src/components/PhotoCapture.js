@@ -1,132 +1,50 @@
-import { makeStyles } from '@rneui/themed';
-import { useRef, useState } from 'react';
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useState } from 'react';
 import Button from '../controls/Button';
-import EmptyState from '../controls/EmptyState';
-import MediaButton from '../controls/MediaButton';
 import MediaOverlay from '../controls/MediaOverlay';
 import Screen from '../controls/Screen';
-import ScreenScrollView from '../controls/ScreenScrollView';
-import Touchable from '../controls/Touchable';
-import useAction from '../hooks/useAction';
 import useCameraPermission from '../hooks/useCameraPermission';
-import useIsAppActive from '../hooks/useIsAppActive';
-import useServices from '../hooks/useServices';
-import useSession from '../hooks/useSession';
-import { OPACITY, RADII, SIZES, SPACING } from '../themes/tokens';
-
-const FLASH_MODES = {
-  auto: { icon: 'flash-auto', label: 'Flash: automatic', nextMode: 'on' },
-  on: { icon: 'flash', label: 'Flash: on', nextMode: 'off' },
-  off: { icon: 'flash-off', label: 'Flash: off', nextMode: 'auto' },
-};
-
-const Viewfinder = ({ workOrderId, onAdded, onOpenGallery, onError }) => {
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const { PhotoCamera } = useServices();
-  const { photos } = useSession();
-  const isAppActive = useIsAppActive();
-  const cameraRef = useRef(null);
-  const [isReady, setIsReady] = useState(false);
-  const [flashMode, setFlashMode] = useState('auto');
-  const flash = FLASH_MODES[flashMode];
-
-  const [handleCapture, isCapturing] = useAction(async () => {
-    const image = await cameraRef.current.takePhoto({ flashMode });
-    onAdded(await photos.addPhoto({ workOrderId, ...image }));
-  });
-  const canCapture = isReady && !isCapturing;
-
-  return (
-    <>
-      <View style={styles.preview}>
-        <PhotoCamera
-          ref={cameraRef}
-          isActive={isAppActive}
-          onReady={() => setIsReady(true)}
-          onError={onError}
-        />
-      </View>
-      <View style={[styles.controls, { marginBottom: insets.bottom }]}>
-        <MediaButton
-          icon="image-multiple-outline"
-          label="Choose from gallery"
-          onPress={onOpenGallery}
-        />
-        <Touchable
-          aria-label="Shutter"
-          aria-busy={isCapturing}
-          disabled={!canCapture}
-          style={[styles.shutter, !canCapture && styles.disabled]}
-          onPress={handleCapture}
-        >
-          <View style={styles.shutterCenter} />
-        </Touchable>
-        <MediaButton
-          icon={flash.icon}
-          label={flash.label}
-          onPress={() => setFlashMode(flash.nextMode)}
-        />
-      </View>
-    </>
-  );
-};
-
-const CameraNotice = ({ title, hint, action, onOpenGallery }) => (
-  <Screen>
-    <ScreenScrollView>
-      <EmptyState
-        icon="camera-off-outline"
-        tone="warning"
-        title={title}
-        hint={hint}
-      >
-        <Button
-          icon="image-multiple-outline"
-          label="Choose from gallery"
-          onPress={onOpenGallery}
-        />
-        <Button variant="outline" {...action} />
-      </EmptyState>
-    </ScreenScrollView>
-  </Screen>
-);
+import CameraProblem from './CameraProblem';
+import PhotoViewfinder from './PhotoViewfinder';
 
 /** The full-screen camera. It saves the photo, then calls `onAdded(photoId)`. */
 const PhotoCapture = ({ workOrderId, onAdded, onOpenGallery, onClose }) => {
   const { status, openSettings } = useCameraPermission();
   const [hasFailed, setHasFailed] = useState(false);
+  const isDenied = status === 'denied';
 
   return (
     <MediaOverlay title="Take a photo" onClose={onClose}>
-      {status === 'denied' && (
-        <CameraNotice
-          title="Camera access is off"
-          hint="Allow Pestmark to use the camera in your phone’s settings, or choose a photo that you already have."
-          action={{
-            icon: 'cog-outline',
-            label: 'Open settings',
-            onPress: openSettings,
-          }}
-          onOpenGallery={onOpenGallery}
-        />
-      )}
-      {hasFailed && (
-        <CameraNotice
-          title="The camera did not start"
-          hint="Close other apps that use the camera, then try again."
-          action={{
-            icon: 'refresh',
-            label: 'Retry',
-            onPress: () => setHasFailed(false),
-          }}
-          onOpenGallery={onOpenGallery}
-        />
+      {(isDenied || hasFailed) && (
+        <Screen>
+          <CameraProblem
+            isDenied={isDenied}
+            deniedHint="Allow Pestmark to use the camera in your phone’s settings, or choose a photo that you already have."
+          >
+            <Button
+              icon="image-multiple-outline"
+              label="Choose from gallery"
+              onPress={onOpenGallery}
+            />
+            {isDenied ? (
+              <Button
+                variant="outline"
+                icon="cog-outline"
+                label="Open settings"
+                onPress={openSettings}
+              />
+            ) : (
+              <Button
+                variant="outline"
+                icon="refresh"
+                label="Retry"
+                onPress={() => setHasFailed(false)}
+              />
+            )}
+          </CameraProblem>
+        </Screen>
       )}
       {status === 'granted' && !hasFailed && (
-        <Viewfinder
+        <PhotoViewfinder
           workOrderId={workOrderId}
           onAdded={onAdded}
           onOpenGallery={onOpenGallery}
@@ -136,28 +54,5 @@ const PhotoCapture = ({ workOrderId, onAdded, onOpenGallery, onClose }) => {
     </MediaOverlay>
   );
 };
-
-const useStyles = makeStyles(({ colors }) => ({
-  preview: { flex: 1 },
-  controls: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    padding: SPACING.xl,
-  },
-  shutter: {
-    padding: SPACING.xs,
-    borderRadius: RADII.round,
-    borderWidth: SPACING.xs,
-    borderColor: colors.onMedia,
-  },
-  shutterCenter: {
-    width: SIZES.badgeLarge,
-    height: SIZES.badgeLarge,
-    borderRadius: RADII.round,
-    backgroundColor: colors.onMedia,
-  },
-  disabled: { opacity: OPACITY.disabled },
-}));
 
 export default PhotoCapture;

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import Banner from '../controls/Banner';
+import useIsOnline from '../hooks/useIsOnline';
 import {
   selectBlockedCount,
   selectUnsentCount,
@@ -22,7 +23,7 @@ function getOfflineMessage(unsentCount) {
 /** Appears under a header when sync needs a sign-in, a connection or the user's attention. */
 const SyncBanner = ({ isInline, isOfflineBannerHidden }) => {
   const navigation = useNavigation();
-  const isOnline = useSelector(state => state.sync.isOnline);
+  const isOnline = useIsOnline();
   const isSignInRequired = useSelector(state => state.sync.isSignInRequired);
   const unsentCount = useSelector(selectUnsentCount);
   const blockedCount = useSelector(selectBlockedCount);

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import AppText from '../controls/AppText';
+import useIsOnline from '../hooks/useIsOnline';
 import usePhotoUri from '../hooks/usePhotoUri';
 import { selectHasPhotoFile } from '../store/photoSelectors';
 import { SPACING } from '../themes/tokens';
@@ -12,7 +13,7 @@ const ZoomablePhoto = ({ photoId }) => {
   const hasFullSize = useSelector(state =>
     selectHasPhotoFile(state, photoId, 'content'),
   );
-  const isOnline = useSelector(state => state.sync.isOnline);
+  const isOnline = useIsOnline();
 
   return (
     <View style={styles.container}>

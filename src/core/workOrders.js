@@ -1,3 +1,4 @@
+import { joinDetails } from '../utils/text';
 import { isLicenseExpired } from './licenses';
 
 export const STATUS_LABELS = {
@@ -6,6 +7,11 @@ export const STATUS_LABELS = {
   completed: 'Completed',
   cancelled: 'Cancelled',
 };
+
+/** Returns "WO-1042 · Northfield Grain". */
+export function formatWorkOrderName({ code, clientName }) {
+  return joinDetails([code, clientName]);
+}
 
 export function isWorkOrderOpen({ status }) {
   return status === 'pending' || status === 'in_progress';

@@ -44,6 +44,11 @@ export function getCalendarDate(instant, timeZone) {
   return `${year}-${month}-${day}`;
 }
 
+/** Each date is YYYY-MM-DD, or absent for an open end. */
+export function isDateRangeReversed({ fromDate, toDate }) {
+  return Boolean(fromDate && toDate) && toDate < fromDate;
+}
+
 /** Returns the number of calendar days from `start` to `end`, in the phone's time zone. */
 export function countDaysBetween(start, end) {
   return dayjs(end).startOf('day').diff(dayjs(start).startOf('day'), 'day');

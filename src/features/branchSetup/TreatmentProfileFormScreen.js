@@ -2,13 +2,12 @@ import {
   createTreatmentProfile,
   updateTreatmentProfile,
 } from '../../api/treatmentProfilesApi';
+import ArchivedField from '../../components/ArchivedField';
 import FormScreen from '../../components/FormScreen';
-import FormCheckboxRow from '../../controls/FormCheckboxRow';
 import FormDecimalField from '../../controls/FormDecimalField';
 import FormDurationField from '../../controls/FormDurationField';
 import FormField from '../../controls/FormField';
 import FormTextField from '../../controls/FormTextField';
-import RowCard from '../../controls/RowCard';
 import SelectField from '../../controls/SelectField';
 import { formatDecimalField, parseDecimalField } from '../../core/decimalRules';
 import { DEVICE_TYPES } from '../../core/deviceTypes';
@@ -118,14 +117,10 @@ const TreatmentProfileFormScreen = ({ route }) => {
       />
       <FormDurationField control={control} name="duration" label="Duration" />
       {profile && (
-        <RowCard>
-          <FormCheckboxRow
-            control={control}
-            name="isArchived"
-            title="Archived"
-            subtitle="Technicians can no longer launch it."
-          />
-        </RowCard>
+        <ArchivedField
+          control={control}
+          hint="Technicians can no longer launch it."
+        />
       )}
     </FormScreen>
   );

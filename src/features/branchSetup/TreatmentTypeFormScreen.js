@@ -2,6 +2,7 @@ import {
   createTreatmentType,
   updateTreatmentType,
 } from '../../api/treatmentTypesApi';
+import ArchivedField from '../../components/ArchivedField';
 import ExposureTargetFields from '../../components/ExposureTargetFields';
 import FormScreen from '../../components/FormScreen';
 import FieldFrame from '../../controls/FieldFrame';
@@ -112,14 +113,10 @@ const TreatmentTypeFormScreen = ({ route }) => {
       </FieldFrame>
       <ExposureTargetFields form={form} emptyLabel="None" />
       {type && (
-        <RowCard>
-          <FormCheckboxRow
-            control={control}
-            name="isArchived"
-            title="Archived"
-            subtitle="Not offered for new orders. Existing orders keep it."
-          />
-        </RowCard>
+        <ArchivedField
+          control={control}
+          hint="Not offered for new orders. Existing orders keep it."
+        />
       )}
     </FormScreen>
   );

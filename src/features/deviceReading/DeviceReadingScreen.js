@@ -10,7 +10,7 @@ import SegmentedControl from '../../controls/SegmentedControl';
 import { formatPointName } from '../../core/points';
 import useConfirmation from '../../hooks/useConfirmation';
 import useDiscardGuard from '../../hooks/useDiscardGuard';
-import useReadOnlyReason from '../../hooks/useReadOnlyReason';
+import useIsReadOnly from '../../hooks/useIsReadOnly';
 import useServices from '../../hooks/useServices';
 import { showSuccessToast } from '../../utils/toasts';
 import ClearanceLimitBanner from './controls/ClearanceLimitBanner';
@@ -38,7 +38,7 @@ const DeviceReadingScreen = ({ route }) => {
   const { workOrderId } = route.params;
   const { keepAwake } = useServices();
   const requestConfirmation = useConfirmation();
-  const isReadOnly = useReadOnlyReason(workOrderId) !== null;
+  const isReadOnly = useIsReadOnly(workOrderId);
   const target = useReadingTarget(route.params);
   const { mode, device, point, nextPoint } = target;
   const { measurement, status, hasResult, startMeasurement, resetMeasurement } =

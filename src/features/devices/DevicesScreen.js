@@ -8,8 +8,8 @@ import Screen from '../../controls/Screen';
 import ScreenScrollView from '../../controls/ScreenScrollView';
 import { sortDevices } from '../../core/devices';
 import { isRunOpen } from '../../core/treatmentRuns';
+import useIsReadOnly from '../../hooks/useIsReadOnly';
 import usePairedDevices from '../../hooks/usePairedDevices';
-import useReadOnlyReason from '../../hooks/useReadOnlyReason';
 import useTreatmentType from '../../hooks/useTreatmentType';
 import useWorkOrder from '../../hooks/useWorkOrder';
 import TreatmentRunList from './controls/TreatmentRunList';
@@ -22,7 +22,7 @@ const DevicesScreen = ({ navigation, route }) => {
     useTreatmentType(workOrderId),
   );
   const { treatmentRuns } = useWorkOrder(workOrderId, ['treatmentRuns']);
-  const isReadOnly = useReadOnlyReason(workOrderId) !== null;
+  const isReadOnly = useIsReadOnly(workOrderId);
   // A unit that still treats a read-only work order must remain stoppable.
   const hasOpenRun = ({ id }) =>
     treatmentRuns.some(run => run.deviceId === id && isRunOpen(run));

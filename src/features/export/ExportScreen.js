@@ -5,9 +5,7 @@ import { getExportSource } from '../../api/documentsApi';
 import ScreenHeader from '../../components/ScreenHeader';
 import BottomBar from '../../controls/BottomBar';
 import Button from '../../controls/Button';
-import ChipRow from '../../controls/ChipRow';
-import DateTimeField from '../../controls/DateTimeField';
-import FilterChip from '../../controls/FilterChip';
+import DateRangeFields from '../../controls/DateRangeFields';
 import IconText from '../../controls/IconText';
 import Screen from '../../controls/Screen';
 import ScreenScrollView from '../../controls/ScreenScrollView';
@@ -16,6 +14,7 @@ import useAction from '../../hooks/useAction';
 import useSession from '../../hooks/useSession';
 import useToday from '../../hooks/useToday';
 import { SPACING } from '../../themes/tokens';
+import { isDateRangeReversed } from '../../utils/dates';
 
 const DATE_FORMAT = 'YYYY-MM-DD';
 const EXPORT_OPTIONS = [
@@ -64,10 +63,9 @@ const ExportScreen = () => {
   const { sharing } = useSession();
   const presets = listPresets(useToday());
   const [exportType, setExportType] = useState(EXPORT_OPTIONS[0].value);
-  const [{ fromDate, toDate }, setRange] = useState(presets[0]);
-  const isReversed = toDate < fromDate;
+  const [range, setRange] = useState(presets[0]);
   const [handleShare, isSharing] = useAction(() =>
-    sharing.shareDocument(getExportSource(exportType, { fromDate, toDate })),
+    sharing.shareDocument(getExportSource(exportType, range)),
   );
 
   return (
@@ -83,31 +81,7 @@ const ExportScreen = () => {
           }
           onChange={setExportType}
         />
-        <ChipRow>
-          {presets.map(preset => (
-            <FilterChip
-              key={preset.label}
-              label={preset.label}
-              isSelected={
-                preset.fromDate === fromDate && preset.toDate === toDate
-              }
-              onPress={() => setRange(preset)}
-            />
-          ))}
-        </ChipRow>
-        <DateTimeField
-          mode="date"
-          label="From"
-          value={fromDate}
-          onChange={date => setRange({ fromDate: date, toDate })}
-        />
-        <DateTimeField
-          mode="date"
-          label="To"
-          value={toDate}
-          error={isReversed && 'Choose a day on or after the first one.'}
-          onChange={date => setRange({ fromDate, toDate: date })}
-        />
+        <DateRangeFields range={range} presets={presets} onChange={setRange} />
         <IconText icon="file-table-outline">
           The file opens in any spreadsheet. Both days are included, in the
           branch’s time zone. Exporting needs a connection.
@@ -117,7 +91,7 @@ const ExportScreen = () => {
         <Button
           icon="share-variant-outline"
           label="Share CSV file"
-          disabled={isReversed}
+          disabled={isDateRangeReversed(range)}
           isBusy={isSharing}
           onPress={handleShare}
         />

@@ -3,29 +3,23 @@ import PagedList from '../../components/PagedList';
 import ScreenHeader from '../../components/ScreenHeader';
 import EmptyState from '../../controls/EmptyState';
 import Screen from '../../controls/Screen';
+import { formatWorkOrderName } from '../../core/workOrders';
 import useDescribedEntries from '../../hooks/useDescribedEntries';
 import useNow from '../../hooks/useNow';
 import usePagedQuery from '../../hooks/usePagedQuery';
 import useWorkOrder from '../../hooks/useWorkOrder';
-import { joinDetails } from '../../utils/text';
 import HistoryEntryCard from './items/HistoryEntryCard';
 
 const HistoryScreen = ({ route }) => {
   const { workOrderId } = route.params;
-  const { code, clientName } = useWorkOrder(workOrderId, [
-    'code',
-    'clientName',
-  ]);
+  const workOrder = useWorkOrder(workOrderId, ['code', 'clientName']);
   const query = usePagedQuery('history', listHistory, { workOrderId });
   const entries = useDescribedEntries(workOrderId, query.data);
   const nowMs = useNow();
 
   return (
     <Screen>
-      <ScreenHeader
-        title="History"
-        subtitle={joinDetails([code, clientName])}
-      />
+      <ScreenHeader title="History" subtitle={formatWorkOrderName(workOrder)} />
       <PagedList
         query={query}
         items={entries}

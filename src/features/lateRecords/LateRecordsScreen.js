@@ -7,11 +7,12 @@ import Button from '../../controls/Button';
 import ButtonRow from '../../controls/ButtonRow';
 import EmptyState from '../../controls/EmptyState';
 import Screen from '../../controls/Screen';
+import { formatWorkOrderName } from '../../core/workOrders';
 import useDescribedEntries from '../../hooks/useDescribedEntries';
 import useLateRecords from '../../hooks/useLateRecords';
 import useNow from '../../hooks/useNow';
 import useWorkOrder from '../../hooks/useWorkOrder';
-import { formatCount, joinDetails } from '../../utils/text';
+import { formatCount } from '../../utils/text';
 import LatePhotoViewer from './controls/LatePhotoViewer';
 import LateRecordsHeader from './controls/LateRecordsHeader';
 import LateRecordSheet from './controls/LateRecordSheet';
@@ -20,10 +21,7 @@ import useLateRecordActions from './useLateRecordActions';
 
 const LateRecordsScreen = ({ navigation, route }) => {
   const { workOrderId } = route.params;
-  const { code, clientName } = useWorkOrder(workOrderId, [
-    'code',
-    'clientName',
-  ]);
+  const workOrder = useWorkOrder(workOrderId, ['code', 'clientName']);
   const query = useLateRecords(workOrderId);
   const entries = useDescribedEntries(workOrderId, query.data);
   const nowMs = useNow();
@@ -65,7 +63,7 @@ const LateRecordsScreen = ({ navigation, route }) => {
     <Screen>
       <ScreenHeader
         title="Late field records"
-        subtitle={joinDetails([code, clientName])}
+        subtitle={formatWorkOrderName(workOrder)}
       />
       <LateGasBanner workOrderId={workOrderId} entries={entries} />
       <PagedList

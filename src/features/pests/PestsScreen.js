@@ -4,8 +4,8 @@ import PointNameSheet from '../../components/PointNameSheet';
 import EmptyState from '../../controls/EmptyState';
 import ScreenList from '../../controls/ScreenList';
 import { summarizePoints } from '../../core/points';
-import useReadOnlyReason from '../../hooks/useReadOnlyReason';
-import useReferenceRecord from '../../hooks/useReferenceRecord';
+import useIsReadOnly from '../../hooks/useIsReadOnly';
+import useTreatmentType from '../../hooks/useTreatmentType';
 import useWorkOrder from '../../hooks/useWorkOrder';
 import NoPointsState from './controls/NoPointsState';
 import PestsListHeader from './controls/PestsListHeader';
@@ -17,17 +17,13 @@ const DISPLAYED_FIELDS = [
   'points',
   'previousVisits',
   'readings',
-  'treatmentTypeId',
 ];
 
 const PestsScreen = ({ navigation, route }) => {
   const { workOrderId } = route.params;
   const workOrder = useWorkOrder(workOrderId, DISPLAYED_FIELDS);
-  const { requiresPlan } = useReferenceRecord(
-    'treatmentTypes',
-    workOrder.treatmentTypeId,
-  );
-  const isReadOnly = useReadOnlyReason(workOrderId) !== null;
+  const { requiresPlan } = useTreatmentType(workOrderId);
+  const isReadOnly = useIsReadOnly(workOrderId);
   const summaries = useMemo(() => summarizePoints(workOrder), [workOrder]);
   const filter = useUncheckedFilter(summaries);
   const [pestPointId, setPestPointId] = useState(null);

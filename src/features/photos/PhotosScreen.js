@@ -5,7 +5,7 @@ import ScreenScrollView from '../../controls/ScreenScrollView';
 import SectionTitle from '../../controls/SectionTitle';
 import { MAX_PHOTO_COUNT } from '../../core/limits';
 import { listVisitPhotos } from '../../core/photos';
-import useReadOnlyReason from '../../hooks/useReadOnlyReason';
+import useIsReadOnly from '../../hooks/useIsReadOnly';
 import useWorkOrder from '../../hooks/useWorkOrder';
 import { findById } from '../../utils/arrays';
 import { sortByTime } from '../../utils/dates';
@@ -18,7 +18,7 @@ import PhotoViewer from './controls/PhotoViewer';
 const PhotosScreen = ({ route }) => {
   const { workOrderId } = route.params;
   const workOrder = useWorkOrder(workOrderId, ['photos']);
-  const isReadOnly = useReadOnlyReason(workOrderId) !== null;
+  const isReadOnly = useIsReadOnly(workOrderId);
   const [viewedPhotoId, setViewedPhotoId] = useState(null);
   const [editedPhotoId, setEditedPhotoId] = useState(null);
 

@@ -1,6 +1,6 @@
 import EmptyState from '../../controls/EmptyState';
 import ScreenScrollView from '../../controls/ScreenScrollView';
-import useReadOnlyReason from '../../hooks/useReadOnlyReason';
+import useIsReadOnly from '../../hooks/useIsReadOnly';
 import useWorkOrder from '../../hooks/useWorkOrder';
 import PlanEditor from './pages/PlanEditor';
 import PlanSetup from './pages/PlanSetup';
@@ -10,7 +10,7 @@ const DISPLAYED_FIELDS = ['id', 'plan', 'points', 'readings', 'pestEntries'];
 const PlanScreen = ({ route }) => {
   const { workOrderId } = route.params;
   const workOrder = useWorkOrder(workOrderId, DISPLAYED_FIELDS);
-  const isReadOnly = useReadOnlyReason(workOrderId) !== null;
+  const isReadOnly = useIsReadOnly(workOrderId);
 
   if (workOrder.plan) {
     return <PlanEditor workOrder={workOrder} isReadOnly={isReadOnly} />;

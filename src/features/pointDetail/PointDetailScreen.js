@@ -10,7 +10,7 @@ import Screen from '../../controls/Screen';
 import ScreenScrollView from '../../controls/ScreenScrollView';
 import SectionTitle from '../../controls/SectionTitle';
 import { summarizePoints } from '../../core/points';
-import useReadOnlyReason from '../../hooks/useReadOnlyReason';
+import useIsReadOnly from '../../hooks/useIsReadOnly';
 import useWorkOrder from '../../hooks/useWorkOrder';
 import PestEntrySection from './controls/PestEntrySection';
 import PointActions from './controls/PointActions';
@@ -29,7 +29,7 @@ const DISPLAYED_FIELDS = [
 const PointDetailScreen = ({ navigation, route }) => {
   const { workOrderId, pointId } = route.params;
   const workOrder = useWorkOrder(workOrderId, DISPLAYED_FIELDS);
-  const isReadOnly = useReadOnlyReason(workOrderId) !== null;
+  const isReadOnly = useIsReadOnly(workOrderId);
   const [pestSheetProps, setPestSheetProps] = useState(null);
   const summaries = useMemo(() => summarizePoints(workOrder), [workOrder]);
   const index = summaries.findIndex(({ point }) => point.id === pointId);

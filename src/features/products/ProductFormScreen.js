@@ -1,5 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { createProduct, updateProduct } from '../../api/productsApi';
+import ArchivedField from '../../components/ArchivedField';
 import FormScreen from '../../components/FormScreen';
 import FormCheckboxRow from '../../controls/FormCheckboxRow';
 import FormDecimalField from '../../controls/FormDecimalField';
@@ -99,14 +100,10 @@ const ProductFormScreen = ({ route }) => {
       </RowCard>
       {isFumigant && <FumigantFields form={form} />}
       {product && (
-        <RowCard>
-          <FormCheckboxRow
-            control={control}
-            name="isArchived"
-            title="Archived"
-            subtitle="No longer offered to technicians"
-          />
-        </RowCard>
+        <ArchivedField
+          control={control}
+          hint="No longer offered to technicians"
+        />
       )}
     </FormScreen>
   );

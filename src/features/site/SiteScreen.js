@@ -3,14 +3,14 @@ import { View } from 'react-native';
 import AppText from '../../controls/AppText';
 import Card from '../../controls/Card';
 import ScreenScrollView from '../../controls/ScreenScrollView';
-import useReadOnlyReason from '../../hooks/useReadOnlyReason';
+import useIsReadOnly from '../../hooks/useIsReadOnly';
 import SiteFieldRow from './controls/SiteFieldRow';
 import TreatmentRecordCard from './controls/TreatmentRecordCard';
 
 const SiteScreen = ({ route }) => {
   const { workOrderId } = route.params;
   const form = useForm({ mode: 'onChange' });
-  const isReadOnly = useReadOnlyReason(workOrderId) !== null;
+  const isReadOnly = useIsReadOnly(workOrderId);
   const rowProps = { form, workOrderId, readOnly: isReadOnly };
 
   return (

@@ -10,16 +10,16 @@ import Card from '../../controls/Card';
 import IconText from '../../controls/IconText';
 import Screen from '../../controls/Screen';
 import ScreenScrollView from '../../controls/ScreenScrollView';
+import { formatWorkOrderName } from '../../core/workOrders';
 import useOpenRun from '../../hooks/useOpenRun';
 import usePairedDevices from '../../hooks/usePairedDevices';
 import useWorkOrder from '../../hooks/useWorkOrder';
 import { findById } from '../../utils/arrays';
-import { joinDetails } from '../../utils/text';
 import TreatmentProfilePage from './pages/TreatmentProfilePage';
 
 const StartTreatmentScreen = ({ navigation, route }) => {
   const { workOrderId, deviceId } = route.params;
-  const { code, clientName, treatmentRuns } = useWorkOrder(workOrderId, [
+  const workOrder = useWorkOrder(workOrderId, [
     'code',
     'clientName',
     'treatmentRuns',
@@ -27,14 +27,14 @@ const StartTreatmentScreen = ({ navigation, route }) => {
   const device = findById(usePairedDevices(), deviceId);
   const openRun = useOpenRun(deviceId);
   const [launchedRunId, setLaunchedRunId] = useState(null);
-  const launchedRun = findById(treatmentRuns, launchedRunId);
+  const launchedRun = findById(workOrder.treatmentRuns, launchedRunId);
   const isActive = Boolean(openRun) || device.isTreating;
 
   return (
     <Screen>
       <ScreenHeader
         title="Start treatment"
-        subtitle={joinDetails([code, clientName])}
+        subtitle={formatWorkOrderName(workOrder)}
       />
       <ReadOnlyBanner workOrderId={workOrderId} />
       {isActive || launchedRun ? (

@@ -14,8 +14,8 @@ import {
   MAX_READING_AGE_MS,
 } from '../../core/clearance';
 import { listIssuedChecks } from '../../core/issuedClearance';
+import useIsReadOnly from '../../hooks/useIsReadOnly';
 import useNow from '../../hooks/useNow';
-import useReadOnlyReason from '../../hooks/useReadOnlyReason';
 import useWorkOrder from '../../hooks/useWorkOrder';
 import { SPACING } from '../../themes/tokens';
 import { formatDateTime, formatDuration } from '../../utils/dates';
@@ -31,7 +31,7 @@ const READING_HINT = `Each point’s latest reading must be from after aeration 
 const ClearanceScreen = ({ navigation, route }) => {
   const { workOrderId } = route.params;
   const workOrder = useWorkOrder(workOrderId);
-  const isReadOnly = useReadOnlyReason(workOrderId) !== null;
+  const isReadOnly = useIsReadOnly(workOrderId);
   const nowMs = useNow();
 
   const { clearedAt } = workOrder;

@@ -8,12 +8,12 @@ import SelectField from '../../controls/SelectField';
 import { listSelectableRecords } from '../../core/formValues';
 import { formatActiveIngredient } from '../../core/products';
 import { buildNameRules } from '../../core/textRules';
+import { formatWorkOrderName } from '../../core/workOrders';
 import useFormSubmission from '../../hooks/useFormSubmission';
 import useReferenceData from '../../hooks/useReferenceData';
 import useSession from '../../hooks/useSession';
 import useWorkOrder from '../../hooks/useWorkOrder';
 import { findById } from '../../utils/arrays';
-import { joinDetails } from '../../utils/text';
 import { buildApplicationEdit, EMPTY_VALUES } from './applicationForm';
 import AmountFields from './controls/AmountFields';
 
@@ -76,7 +76,7 @@ const ProductApplicationFormScreen = ({ route }) => {
   return (
     <FormScreen
       title="Record a product"
-      subtitle={joinDetails([workOrder.code, workOrder.clientName])}
+      subtitle={formatWorkOrderName(workOrder)}
       control={control}
       submitLabel="Save"
       onSubmit={submitForm}

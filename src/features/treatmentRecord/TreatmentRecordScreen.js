@@ -4,8 +4,8 @@ import EmptyState from '../../controls/EmptyState';
 import Screen from '../../controls/Screen';
 import ScreenScrollView from '../../controls/ScreenScrollView';
 import { getExposureTarget } from '../../core/exposure';
-import useReadOnlyReason from '../../hooks/useReadOnlyReason';
-import useReferenceRecord from '../../hooks/useReferenceRecord';
+import useIsReadOnly from '../../hooks/useIsReadOnly';
+import useTreatmentType from '../../hooks/useTreatmentType';
 import useWorkOrder from '../../hooks/useWorkOrder';
 import ExposureCard from './controls/ExposureCard';
 import TreatmentActionBar from './controls/TreatmentActionBar';
@@ -16,11 +16,8 @@ import useRecordProduct from './useRecordProduct';
 const TreatmentRecordScreen = ({ navigation, route }) => {
   const { workOrderId } = route.params;
   const workOrder = useWorkOrder(workOrderId);
-  const treatmentType = useReferenceRecord(
-    'treatmentTypes',
-    workOrder.treatmentTypeId,
-  );
-  const isReadOnly = useReadOnlyReason(workOrderId) !== null;
+  const treatmentType = useTreatmentType(workOrderId);
+  const isReadOnly = useIsReadOnly(workOrderId);
   const handleRecordProduct = useRecordProduct(workOrder);
 
   const target = getExposureTarget(workOrder, treatmentType);

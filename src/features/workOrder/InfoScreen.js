@@ -1,4 +1,3 @@
-import RepeatVisitSection from '../../components/RepeatVisitSection';
 import WorkOrderStatusChip from '../../components/WorkOrderStatusChip';
 import AppText from '../../controls/AppText';
 import Card from '../../controls/Card';
@@ -11,6 +10,7 @@ import { DEVICE_TYPES } from '../../core/deviceTypes';
 import { getTreatmentIcon } from '../../core/treatmentTypes';
 import useNow from '../../hooks/useNow';
 import useReferenceRecord from '../../hooks/useReferenceRecord';
+import useTreatmentType from '../../hooks/useTreatmentType';
 import useUser from '../../hooks/useUser';
 import useWorkOrder from '../../hooks/useWorkOrder';
 import { formatDateTime } from '../../utils/dates';
@@ -18,6 +18,7 @@ import { joinDetails } from '../../utils/text';
 import CoordinatorLinks from './controls/CoordinatorLinks';
 import LateRecordsNotice from './controls/LateRecordsNotice';
 import ProblemNotice from './controls/ProblemNotice';
+import RepeatVisitSection from './controls/RepeatVisitSection';
 import ReportProblemButton from './controls/ReportProblemButton';
 
 const DISPLAYED_FIELDS = [
@@ -33,16 +34,12 @@ const DISPLAYED_FIELDS = [
   'scheduledAt',
   'startedAt',
   'status',
-  'treatmentTypeId',
 ];
 
 const InfoScreen = ({ route }) => {
   const { workOrderId } = route.params;
   const workOrder = useWorkOrder(workOrderId, DISPLAYED_FIELDS);
-  const treatmentType = useReferenceRecord(
-    'treatmentTypes',
-    workOrder.treatmentTypeId,
-  );
+  const treatmentType = useTreatmentType(workOrderId);
   const license = useReferenceRecord('licenses', workOrder.licenseId);
   const assignee = useReferenceRecord('users', workOrder.assigneeId);
   const isCoordinator = useUser().role === 'coordinator';

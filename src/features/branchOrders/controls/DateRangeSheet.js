@@ -2,27 +2,30 @@ import dayjs from 'dayjs';
 import { useState } from 'react';
 import Button from '../../../controls/Button';
 import ButtonRow from '../../../controls/ButtonRow';
-import ChipRow from '../../../controls/ChipRow';
-import DateTimeField from '../../../controls/DateTimeField';
-import FilterChip from '../../../controls/FilterChip';
+import DateRangeFields from '../../../controls/DateRangeFields';
 import Sheet from '../../../controls/Sheet';
 import useNow from '../../../hooks/useNow';
+import { isDateRangeReversed } from '../../../utils/dates';
 
-const PRESETS = [
-  { label: 'Today', fromOffsetDays: 0, toOffsetDays: 0 },
-  { label: 'Tomorrow', fromOffsetDays: 1, toOffsetDays: 1 },
-  { label: 'Next 7 days', fromOffsetDays: 0, toOffsetDays: 6 },
-  { label: 'Last 30 days', fromOffsetDays: -29, toOffsetDays: 0 },
-];
-
-const DateRangeSheet = ({ range, onChange, onClose }) => {
-  const nowMs = useNow();
-  const [fromDate, setFromDate] = useState(range.fromDate);
-  const [toDate, setToDate] = useState(range.toDate);
-  const isReversed = Boolean(fromDate && toDate) && toDate < fromDate;
-
+function listPresets(nowMs) {
   const getDate = offsetDays =>
     dayjs(nowMs).add(offsetDays, 'day').format('YYYY-MM-DD');
+  return [
+    { label: 'Today', fromDate: getDate(0), toDate: getDate(0) },
+    { label: 'Tomorrow', fromDate: getDate(1), toDate: getDate(1) },
+    { label: 'Next 7 days', fromDate: getDate(0), toDate: getDate(6) },
+    { label: 'Last 30 days', fromDate: getDate(-29), toDate: getDate(0) },
+  ];
+}
+
+const DateRangeSheet = ({
+  initialRange: { fromDate, toDate },
+  onChange,
+  onClose,
+}) => {
+  const presets = listPresets(useNow());
+  const [range, setRange] = useState({ fromDate, toDate });
+
   const applyRange = newRange => {
     onClose();
     onChange(newRange);
@@ -40,43 +43,18 @@ const DateRangeSheet = ({ range, onChange, onClose }) => {
           />
           <Button
             label="Show orders"
-            disabled={isReversed}
-            onPress={() => applyRange({ fromDate, toDate })}
+            disabled={isDateRangeReversed(range)}
+            onPress={() => applyRange(range)}
           />
         </ButtonRow>
       }
       onClose={onClose}
     >
-      <ChipRow>
-        {PRESETS.map(({ label, fromOffsetDays, toOffsetDays }) => {
-          const preset = {
-            fromDate: getDate(fromOffsetDays),
-            toDate: getDate(toOffsetDays),
-          };
-          return (
-            <FilterChip
-              key={label}
-              label={label}
-              isSelected={
-                preset.fromDate === fromDate && preset.toDate === toDate
-              }
-              onPress={() => applyRange(preset)}
-            />
-          );
-        })}
-      </ChipRow>
-      <DateTimeField
-        mode="date"
-        label="From"
-        value={fromDate}
-        onChange={setFromDate}
-      />
-      <DateTimeField
-        mode="date"
-        label="To"
-        value={toDate}
-        error={isReversed && 'Choose a day on or after the first one.'}
-        onChange={setToDate}
+      <DateRangeFields
+        range={range}
+        presets={presets}
+        onChange={setRange}
+        onSelectPreset={applyRange}
       />
     </Sheet>
   );

@@ -75,7 +75,7 @@ const OrderFilterChips = ({ filters, onChange }) => {
       )}
       {sheetName === 'dates' && (
         <DateRangeSheet
-          range={filters}
+          initialRange={filters}
           onChange={onChange}
           onClose={handleClose}
         />

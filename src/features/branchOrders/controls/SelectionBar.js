@@ -1,9 +1,7 @@
-import { makeStyles } from '@rneui/themed';
 import { useState } from 'react';
-import { View } from 'react-native';
+import ActionBar from '../../../controls/ActionBar';
 import Button from '../../../controls/Button';
 import ButtonRow from '../../../controls/ButtonRow';
-import { SPACING } from '../../../themes/tokens';
 import { formatNumber } from '../../../utils/numbers';
 import ReassignSheet from './ReassignSheet';
 
@@ -14,11 +12,10 @@ const SelectionBar = ({
   onSelectAll,
   onReassigned,
 }) => {
-  const styles = useStyles();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (
-    <View style={styles.bar}>
+    <ActionBar>
       <ButtonRow>
         <Button
           variant="outline"
@@ -39,18 +36,8 @@ const SelectionBar = ({
           onClose={() => setIsSheetOpen(false)}
         />
       )}
-    </View>
+    </ActionBar>
   );
 };
-
-const useStyles = makeStyles(({ colors }) => ({
-  bar: {
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm,
-    borderTopWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-}));
 
 export default SelectionBar;

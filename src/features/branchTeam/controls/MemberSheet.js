@@ -1,10 +1,9 @@
-import { useSelector } from 'react-redux';
 import {
   deactivateUser,
   reactivateUser,
   resendInvitation,
 } from '../../../api/teamApi';
-import Banner from '../../../controls/Banner';
+import ConnectionRequiredBanner from '../../../components/ConnectionRequiredBanner';
 import Button from '../../../controls/Button';
 import Icon from '../../../controls/Icon';
 import IconText from '../../../controls/IconText';
@@ -27,7 +26,6 @@ const MemberSheet = ({ member, onNavigate, onClose }) => {
   const { api, sync } = useSession();
   const { users } = useReferenceData();
   const isCurrentUser = useUser().id === member.id;
-  const isOnline = useSelector(state => state.sync.isOnline);
   const requestConfirmation = useConfirmation();
   const { id, displayName, isActive } = member;
   const hasOtherCoordinator = users.some(
@@ -78,14 +76,7 @@ const MemberSheet = ({ member, onNavigate, onClose }) => {
           />
         )}
       </RowGroup>
-      {!isOnline && (
-        <Banner
-          isInline
-          tone="warning"
-          icon="wifi-off"
-          message="Changes to the team need a connection."
-        />
-      )}
+      <ConnectionRequiredBanner message="Changes to the team need a connection." />
       {isActive && !isCurrentUser && (
         <Button
           variant="outline"

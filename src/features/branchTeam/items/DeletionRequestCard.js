@@ -1,4 +1,3 @@
-import { useSelector } from 'react-redux';
 import { completeDeletionRequest } from '../../../api/deletionRequestsApi';
 import Banner from '../../../controls/Banner';
 import Button from '../../../controls/Button';
@@ -7,6 +6,7 @@ import CardHeader from '../../../controls/CardHeader';
 import IconText from '../../../controls/IconText';
 import useAction from '../../../hooks/useAction';
 import useConfirmation from '../../../hooks/useConfirmation';
+import useIsOnline from '../../../hooks/useIsOnline';
 import useReferenceData from '../../../hooks/useReferenceData';
 import useSession from '../../../hooks/useSession';
 import { formatDate } from '../../../utils/dates';
@@ -17,7 +17,7 @@ import { showSuccessToast } from '../../../utils/toasts';
 const DeletionRequestCard = ({ request, onOpenOrders }) => {
   const { api, sync } = useSession();
   const { branch } = useReferenceData();
-  const isOnline = useSelector(state => state.sync.isOnline);
+  const isOnline = useIsOnline();
   const requestConfirmation = useConfirmation();
   const { userName, openOrderCount } = request;
   const orderWarning =

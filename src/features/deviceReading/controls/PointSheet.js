@@ -2,6 +2,7 @@ import { useState } from 'react';
 import Button from '../../../controls/Button';
 import OptionSheet from '../../../controls/OptionSheet';
 import TextField from '../../../controls/TextField';
+import { containsAllWords } from '../../../utils/search';
 
 const PAGE_ROW_COUNT = 20;
 
@@ -9,9 +10,8 @@ const PAGE_ROW_COUNT = 20;
 const PointSheet = ({ options, onAddPoint, ...sheetProps }) => {
   const [searchText, setSearchText] = useState('');
   const [rowCount, setRowCount] = useState(PAGE_ROW_COUNT);
-  const query = searchText.trim().toLowerCase();
   const matches = options.filter(({ label }) =>
-    label.toLowerCase().includes(query),
+    containsAllWords(label, searchText),
   );
 
   const searchField = (

@@ -2,30 +2,15 @@ import { useIsFocused } from '@react-navigation/native';
 import { makeStyles } from '@rneui/themed';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import CameraProblem from '../../../components/CameraProblem';
 import AppText from '../../../controls/AppText';
 import Banner from '../../../controls/Banner';
 import BottomBar from '../../../controls/BottomBar';
 import Button from '../../../controls/Button';
-import EmptyState from '../../../controls/EmptyState';
-import ScreenScrollView from '../../../controls/ScreenScrollView';
 import useCameraPermission from '../../../hooks/useCameraPermission';
 import useIsAppActive from '../../../hooks/useIsAppActive';
 import useServices from '../../../hooks/useServices';
 import { RADII } from '../../../themes/tokens';
-
-const CameraProblem = ({ title, hint, onRetry, children }) => (
-  <ScreenScrollView>
-    <EmptyState
-      icon="camera-off-outline"
-      tone="warning"
-      title={title}
-      hint={hint}
-    >
-      <Button icon="refresh" label="Retry" onPress={onRetry} />
-      {children}
-    </EmptyState>
-  </ScreenScrollView>
-);
 
 /** The camera with its frame and torch, or the reason why it cannot run. */
 const QrViewfinder = ({ isCodeUnsupported, onScan }) => {
@@ -40,10 +25,10 @@ const QrViewfinder = ({ isCodeUnsupported, onScan }) => {
   if (status === 'denied') {
     return (
       <CameraProblem
-        title="Camera access is off"
-        hint="Allow Pestmark to use the camera in your phone’s settings, so that it can read the QR code."
-        onRetry={requestPermission}
+        isDenied
+        deniedHint="Allow Pestmark to use the camera in your phone’s settings, so that it can read the QR code."
       >
+        <Button icon="refresh" label="Retry" onPress={requestPermission} />
         <Button
           variant="outline"
           icon="cog-outline"
@@ -55,11 +40,13 @@ const QrViewfinder = ({ isCodeUnsupported, onScan }) => {
   }
   if (hasFailed) {
     return (
-      <CameraProblem
-        title="The camera did not start"
-        hint="Close other apps that use the camera, then try again."
-        onRetry={() => setHasFailed(false)}
-      />
+      <CameraProblem>
+        <Button
+          icon="refresh"
+          label="Retry"
+          onPress={() => setHasFailed(false)}
+        />
+      </CameraProblem>
     );
   }
   return (

@@ -11,8 +11,8 @@ import { formatReading, getQuantityName } from '../../../core/quantities';
 import { canDeleteRecord } from '../../../core/workOrders';
 import useAction from '../../../hooks/useAction';
 import useConfirmation from '../../../hooks/useConfirmation';
+import useIsReadOnly from '../../../hooks/useIsReadOnly';
 import useNow from '../../../hooks/useNow';
-import useReadOnlyReason from '../../../hooks/useReadOnlyReason';
 import useSession from '../../../hooks/useSession';
 import useUser from '../../../hooks/useUser';
 import useWorkOrder from '../../../hooks/useWorkOrder';
@@ -31,7 +31,7 @@ const ReadingHistoryCard = ({ workOrderId, readings }) => {
   const user = useUser();
   const nowMs = useNow();
   const requestConfirmation = useConfirmation();
-  const isReadOnly = useReadOnlyReason(workOrderId) !== null;
+  const isReadOnly = useIsReadOnly(workOrderId);
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
 
   const name = getQuantityName(readings[0].quantity);

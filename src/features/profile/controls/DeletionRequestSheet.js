@@ -1,5 +1,4 @@
-import { useSelector } from 'react-redux';
-import Banner from '../../../controls/Banner';
+import ConnectionRequiredBanner from '../../../components/ConnectionRequiredBanner';
 import Button from '../../../controls/Button';
 import IconBadge from '../../../controls/IconBadge';
 import ListRow from '../../../controls/ListRow';
@@ -9,7 +8,6 @@ import useAction from '../../../hooks/useAction';
 import { formatCount } from '../../../utils/text';
 
 const DeletionRequestSheet = ({ retentionYears, onConfirm, onClose }) => {
-  const isOnline = useSelector(state => state.sync.isOnline);
   const retentionPeriod = formatCount(retentionYears, 'year');
   const [handleConfirm, isSending] = useAction(async () => {
     await onConfirm();
@@ -22,14 +20,7 @@ const DeletionRequestSheet = ({ retentionYears, onConfirm, onClose }) => {
       subtitle="A coordinator removes it for good."
       footer={
         <>
-          {!isOnline && (
-            <Banner
-              isInline
-              tone="warning"
-              icon="wifi-off"
-              message="This needs a connection."
-            />
-          )}
+          <ConnectionRequiredBanner />
           <Button
             variant="danger"
             label="Send deletion request"

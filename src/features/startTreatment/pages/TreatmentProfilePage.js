@@ -15,8 +15,8 @@ import {
   formatTreatmentParams,
   listDeviceProfiles,
 } from '../../../core/treatmentRuns';
+import useIsReadOnly from '../../../hooks/useIsReadOnly';
 import useNow from '../../../hooks/useNow';
-import useReadOnlyReason from '../../../hooks/useReadOnlyReason';
 import useReferenceData from '../../../hooks/useReferenceData';
 import useTreatmentType from '../../../hooks/useTreatmentType';
 import { findById } from '../../../utils/arrays';
@@ -50,7 +50,7 @@ const TreatmentProfilePage = ({ workOrderId, device, onLaunched }) => {
     useReferenceData().treatmentProfiles,
     device,
   );
-  const isReadOnly = useReadOnlyReason(workOrderId) !== null;
+  const isReadOnly = useIsReadOnly(workOrderId);
   const treatmentType = useTreatmentType(workOrderId);
   const [profileId, setProfileId] = useState(null);
   const selectedProfile = findById(profiles, profileId);

@@ -1,13 +1,13 @@
 import ReadOnlyBanner from '../../../components/ReadOnlyBanner';
 import ScreenHeader from '../../../components/ScreenHeader';
 import UnderGasBanner from '../../../components/UnderGasBanner';
-import { joinDetails } from '../../../utils/text';
+import { formatWorkOrderName } from '../../../core/workOrders';
 
 const TreatmentHeader = ({ title, workOrder }) => (
   <>
     <ScreenHeader
       title={title}
-      subtitle={joinDetails([workOrder.code, workOrder.clientName])}
+      subtitle={formatWorkOrderName(workOrder)}
       isOfflineBannerHidden={Boolean(workOrder.underGasSince)}
     />
     {workOrder.underGasSince && <UnderGasBanner />}

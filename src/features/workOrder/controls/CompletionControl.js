@@ -8,8 +8,8 @@ import ProgressBar from '../../../controls/ProgressBar';
 import { describeMissedTarget } from '../../../core/exposureText';
 import { isRunOpen } from '../../../core/treatmentRuns';
 import useAction from '../../../hooks/useAction';
-import useReferenceRecord from '../../../hooks/useReferenceRecord';
 import useSession from '../../../hooks/useSession';
+import useTreatmentType from '../../../hooks/useTreatmentType';
 import useWorkOrder from '../../../hooks/useWorkOrder';
 import { selectDraft } from '../../../store/workOrderSelectors';
 import { SPACING } from '../../../themes/tokens';
@@ -21,10 +21,7 @@ const CompletionControl = ({ workOrderId, onOpenScreen }) => {
   const navigation = useNavigation();
   const { edits } = useSession();
   const workOrder = useWorkOrder(workOrderId);
-  const treatmentType = useReferenceRecord(
-    'treatmentTypes',
-    workOrder.treatmentTypeId,
-  );
+  const treatmentType = useTreatmentType(workOrderId);
   const draft = useSelector(state => selectDraft(state, workOrderId));
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 

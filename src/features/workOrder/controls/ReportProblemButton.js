@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import Button from '../../../controls/Button';
 import { isWorkOrderOpen } from '../../../core/workOrders';
-import useReadOnlyReason from '../../../hooks/useReadOnlyReason';
+import useIsReadOnly from '../../../hooks/useIsReadOnly';
 import useUser from '../../../hooks/useUser';
 import useWorkOrder from '../../../hooks/useWorkOrder';
 import ProblemSheet from './ProblemSheet';
@@ -14,12 +14,12 @@ const ReportProblemButton = ({ workOrderId }) => {
     'problemReason',
     'status',
   ]);
-  const readOnlyReason = useReadOnlyReason(workOrderId);
+  const isReadOnly = useIsReadOnly(workOrderId);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const canReport =
     workOrder.assigneeId === user.id &&
     isWorkOrderOpen(workOrder) &&
-    !readOnlyReason;
+    !isReadOnly;
 
   return (
     <>

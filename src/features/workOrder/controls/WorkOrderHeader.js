@@ -2,7 +2,7 @@ import ReadOnlyBanner from '../../../components/ReadOnlyBanner';
 import ScreenHeader from '../../../components/ScreenHeader';
 import UnderGasBanner from '../../../components/UnderGasBanner';
 import { getStatusLabel } from '../../../core/workOrders';
-import useReadOnlyReason from '../../../hooks/useReadOnlyReason';
+import useIsReadOnly from '../../../hooks/useIsReadOnly';
 import useWorkOrder from '../../../hooks/useWorkOrder';
 import { joinDetails } from '../../../utils/text';
 
@@ -14,7 +14,7 @@ const WorkOrderHeader = ({ workOrderId }) => {
     'isCompletionPending',
     'underGasSince',
   ]);
-  const isReadOnly = useReadOnlyReason(workOrderId) !== null;
+  const isReadOnly = useIsReadOnly(workOrderId);
 
   return (
     <>

@@ -1,24 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import Button from '../controls/Button';
-import Icon from '../controls/Icon';
-import IconBadge from '../controls/IconBadge';
-import ListRow from '../controls/ListRow';
-import RowCard from '../controls/RowCard';
-import SectionTitle from '../controls/SectionTitle';
-import { getErrorMessage } from '../core/errorMessages';
-import { REPEAT_INTERVALS } from '../core/repeatIntervals';
-import { getConfirmedStatus, isWorkOrderOpen } from '../core/workOrders';
-import useAction from '../hooks/useAction';
-import useConfirmation from '../hooks/useConfirmation';
-import useNow from '../hooks/useNow';
-import useSession from '../hooks/useSession';
-import useSiteHistory from '../hooks/useSiteHistory';
-import useUser from '../hooks/useUser';
-import useWorkOrder from '../hooks/useWorkOrder';
-import { formatDate, formatDateTime } from '../utils/dates';
-import { joinDetails } from '../utils/text';
-import { showSuccessToast } from '../utils/toasts';
+import Icon from '../../../controls/Icon';
+import IconBadge from '../../../controls/IconBadge';
+import ListRow from '../../../controls/ListRow';
+import RowCard from '../../../controls/RowCard';
+import SectionTitle from '../../../controls/SectionTitle';
+import { getErrorMessage } from '../../../core/errorMessages';
+import { REPEAT_INTERVALS } from '../../../core/repeatIntervals';
+import { getConfirmedStatus, isWorkOrderOpen } from '../../../core/workOrders';
+import useNow from '../../../hooks/useNow';
+import useSiteHistory from '../../../hooks/useSiteHistory';
+import useUser from '../../../hooks/useUser';
+import useWorkOrder from '../../../hooks/useWorkOrder';
+import { formatDate, formatDateTime } from '../../../utils/dates';
+import { joinDetails } from '../../../utils/text';
+import EndSeriesButton from './EndSeriesButton';
 import FollowUpSheet from './FollowUpSheet';
 
 const DISPLAYED_FIELDS = [
@@ -28,34 +24,6 @@ const DISPLAYED_FIELDS = [
   'seriesId',
   'status',
 ];
-
-/** On a completed work order, the server also clears the interval of the series' open visit. */
-const EndSeriesButton = ({ workOrderId }) => {
-  const { edits } = useSession();
-  const record = useWorkOrder(workOrderId, ['fieldEditedAt']);
-  const requestConfirmation = useConfirmation();
-
-  const [handlePress] = useAction(async () => {
-    const isConfirmed = await requestConfirmation({
-      title: 'End this series?',
-      message:
-        'Visits that are already scheduled stay. No more are created after them.',
-      confirmLabel: 'End series',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await edits.saveEdit({
-        type: 'workOrder.update',
-        workOrderId,
-        record,
-        values: { repeatInterval: null },
-      });
-      showSuccessToast('Series ended');
-    }
-  });
-
-  return <Button variant="text" label="End series" onPress={handlePress} />;
-};
 
 const RepeatVisitSection = ({ workOrderId }) => {
   const navigation = useNavigation();

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { POLL_INTERVAL_MS } from '../../src/controllers/sync/syncController';
+import { POLL_INTERVAL_MS } from '../../../src/controllers/sync/syncController';
 import {
   buildLicense,
   buildWorkOrder,
@@ -7,14 +7,14 @@ import {
   LICENSE,
   NOW,
   TECHNICIAN,
-} from '../support/factories';
+} from '../../support/factories';
 import {
   advanceTime,
   enterText,
   pressButton,
   pressElement,
   renderWorkOrder,
-} from '../support/renderApp';
+} from '../../support/renderApp';
 
 const TECHNICIAN_LICENSE = buildLicense({
   number: 'FUM-2',
