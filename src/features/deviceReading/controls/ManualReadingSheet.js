@@ -8,13 +8,13 @@ import Sheet from '../../../controls/Sheet';
 import { parseDecimalField } from '../../../core/decimalRules';
 import { MAX_INSTRUMENT_LENGTH } from '../../../core/limits';
 import { formatPointName } from '../../../core/points';
-import { sortReadingsByTime } from '../../../core/quantities';
 import { buildTextRules } from '../../../core/textRules';
 import useAction from '../../../hooks/useAction';
 import useSession from '../../../hooks/useSession';
 import useSheetDiscardGuard from '../../../hooks/useSheetDiscardGuard';
 import useTreatmentType from '../../../hooks/useTreatmentType';
 import useWorkOrder from '../../../hooks/useWorkOrder';
+import { sortByTime } from '../../../utils/dates';
 import { listManualQuantities } from '../manualQuantities';
 import SaveButtons from './SaveButtons';
 
@@ -25,7 +25,7 @@ const INSTRUMENT_RULES = buildTextRules({
 
 function findLastInstrument(readings) {
   const manualReadings = readings.filter(({ source }) => source === 'manual');
-  return sortReadingsByTime(manualReadings).at(-1)?.instrument ?? '';
+  return sortByTime(manualReadings, 'takenAt').at(-1)?.instrument ?? '';
 }
 
 /** A typed reading. After "Save and next point" it stays open, with the same instrument. */
