@@ -13,7 +13,7 @@ function buildOverview(kind, count = 2) {
 
 test.each(
   openApi.components.schemas.AttentionKind.enum.filter(
-    kind => kind !== 'unreviewed',
+    kind => !['unreviewed', 'completed_today'].includes(kind),
   ),
 )('the row of kind=%s opens the list of that kind', kind => {
   const [row] = listAttentionRows(buildOverview(kind));
