@@ -1,11 +1,27 @@
 const { defineConfig } = require('@playwright/test');
+const accessibility = require('./test/screens/support/accessibility');
+const screenshots = require('./test/screens/support/screenshots');
 const { findChromium } = require('./test/support/chromium');
 
 const previewPort = process.env.PREVIEW_PORT ?? '8101';
 const baseURL = `http://127.0.0.1:${previewPort}`;
 
+/** Runs the catalog of screen states, and passes each state to `inspector`. */
+function buildScreensProject(name, inspector) {
+  return {
+    name,
+    testDir: 'test/screens',
+    timeout: 600000,
+    use: { inspector, contextOptions: { reducedMotion: 'reduce' } },
+  };
+}
+
 module.exports = defineConfig({
-  testDir: 'test/e2e',
+  projects: [
+    { name: 'flows', testDir: 'test/e2e' },
+    buildScreensProject('accessibility', accessibility),
+    buildScreensProject('screenshots', screenshots),
+  ],
   outputDir: 'build/e2e',
   timeout: 180000,
   expect: { timeout: 20000 },
