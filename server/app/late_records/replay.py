@@ -1,5 +1,7 @@
 """Applies a late field record under every rule except those of access and status."""
 
+from collections.abc import Iterator
+from contextlib import contextmanager
 from dataclasses import replace
 
 from app.context import RequestContext
@@ -12,6 +14,7 @@ from app.work_orders.mutations import CompleteWorkOrder, StartWorkOrder
 
 # These record no field data, so they have no effect on a completed or cancelled work order.
 WORKFLOW_MUTATIONS = (StartWorkOrder, CompleteWorkOrder, ReportProblem)
+STATUS_FIELDS = ("status", "started_at", "completed_at", "reviewed_at")
 
 
 async def replay_entry(
@@ -27,12 +30,20 @@ async def replay_entry(
         return
 
     # Products and treatment runs require the status that the author's phone showed.
-    status = work_order.status
-    work_order.status = WorkOrderStatus.IN_PROGRESS
-    try:
+    with override_status(work_order, WorkOrderStatus.IN_PROGRESS):
         await mutation.apply(author_context, work_order)
+
+
+@contextmanager
+def override_status(work_order: WorkOrder, status: WorkOrderStatus) -> Iterator[None]:
+    """Also restore the status times, which a fumigant or a high reading resets meanwhile."""
+    initial_values = {name: getattr(work_order, name) for name in STATUS_FIELDS}
+    work_order.status = status
+    try:
+        yield
     finally:
-        work_order.status = status
+        for name, value in initial_values.items():
+            setattr(work_order, name, value)
 
 
 def parse_entry(entry: MutationLogEntry) -> FieldMutation:

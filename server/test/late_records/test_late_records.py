@@ -123,23 +123,44 @@ async def test_late_fumigant_puts_the_order_in_progress_under_gas(
     assert snapshot["underGasSince"] is not None
 
 
+@pytest.fixture
+def send_cleared_fumigation(pending_order_client, fumigant_id, clock):
+    async def send_cleared_fumigation():
+        point_id = generate_id()
+        await pending_order_client.post_record("points", id=point_id)
+        await pending_order_client.post_record("product-applications", productId=fumigant_id)
+        await pending_order_client.post_command("aeration")
+        clock.advance_time(hours=1)
+        await pending_order_client.post_record("readings", pointId=point_id)
+        await pending_order_client.post_command("clearance")
+        clock.advance_time(days=1)
+
+    return send_cleared_fumigation
+
+
 @pytest.mark.parametrize("cause", ["reassigned", "cancelled", "completed"])
 async def test_late_clearance_is_added(
-    reviewer, pending_order_client, close_work_order, fumigant_id, clock, cause
+    reviewer, technician_client, close_work_order, send_cleared_fumigation, cause
 ):
-    point_id = generate_id()
     await close_work_order(cause)
-    await pending_order_client.post_record("points", id=point_id)
-    await pending_order_client.post_record("product-applications", productId=fumigant_id)
-    await pending_order_client.post_command("aeration")
-    clock.advance_time(hours=1)
-    await pending_order_client.post_record("readings", pointId=point_id)
-    await pending_order_client.post_command("clearance")
-    clock.advance_time(days=1)
+    await send_cleared_fumigation()
 
     await reviewer.post_decision("add")
 
-    assert (await reviewer.get_snapshot())["clearedBy"] == pending_order_client.client.user_id
+    assert (await reviewer.get_snapshot())["clearedBy"] == technician_client.user_id
+
+
+async def test_late_cleared_fumigation_keeps_the_completion_time(
+    reviewer, close_work_order, send_cleared_fumigation
+):
+    await close_work_order("completed")
+    expected_time = (await reviewer.get_snapshot())["completedAt"]
+    await send_cleared_fumigation()
+
+    await reviewer.post_decision("add")
+
+    snapshot = await reviewer.get_snapshot()
+    assert (snapshot["status"], snapshot["completedAt"]) == ("completed", expected_time)
 
 
 @pytest.mark.parametrize("cause", ["reassigned", "cancelled", "completed"])
