@@ -40,10 +40,6 @@ class InvalidStatusError(ConflictError):
     default_code = "invalid_status"
 
 
-class UserErasedError(ConflictError):
-    default_code = "user_erased"
-
-
 class ContentTooLargeError(ApiError):
     status_code = 413
     default_code = "content_too_large"

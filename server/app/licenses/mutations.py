@@ -16,12 +16,12 @@ class CreateLicense(BranchMutation):
 
     async def apply(self, context: RequestContext) -> set[UUID]:
         require_coordinator(context.caller)
-        if await is_already_created(context, License, self.payload.id):
-            return set()
         holder = await get_referenced_record(
             context, User, self.payload.holder_id, field="holderId"
         )
         check_not_erased(holder)
+        if await is_already_created(context, License, self.payload.id):
+            return set()
         context.session.add(License(branch_id=context.caller.branch_id, **dict(self.payload)))
         return {self.payload.holder_id}
 

@@ -9,7 +9,7 @@ from sqlalchemy import select
 
 from app.branches.service import lock_branch
 from app.context import RequestContext
-from app.errors import ApiError, UserErasedError
+from app.errors import ApiError
 from app.models import LateRecordState, MutationLogEntry
 from app.mutations.access import LATE_RECORD_CODES, check_mutation_access
 from app.mutations.base import BranchMutation, FieldMutation, Mutation, OrderMutation
@@ -98,8 +98,8 @@ async def execute_mutation(
         entry.error = ErrorBody.model_validate(error).model_dump(mode="json")
         if isinstance(mutation, FieldMutation) and error.code in LATE_RECORD_CODES:
             entry.late_record_state = LateRecordState.OPEN
-        if isinstance(error, UserErasedError):
-            # An edit queued before the erasure can hold the erased user's license number.
+        if isinstance(mutation, BranchMutation):
+            # The payload can hold the license number of a user who is erased.
             entry.payload = {}
     context.session.add(entry)
     return entry

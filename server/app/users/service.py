@@ -8,7 +8,7 @@ from sqlalchemy.orm import joinedload
 
 from app.adapters.mailer import Mail
 from app.context import Caller, RequestContext
-from app.errors import ConflictError, NotFoundError, UserErasedError
+from app.errors import ConflictError, NotFoundError
 from app.models import Credential, User
 from app.pagination import PageQuery, RowPage, fetch_page
 from app.users.schemas import UserInvite
@@ -32,7 +32,7 @@ async def get_user(context: RequestContext, *, user_id: UUID) -> User:
 
 def check_not_erased(user: User) -> None:
     if user.erased_at is not None:
-        raise UserErasedError(f"The user with id={user.id} was erased")
+        raise ConflictError(f"The user with id={user.id} was erased", code="user_erased")
 
 
 async def list_users(context: RequestContext, *, query: PageQuery) -> RowPage[User]:

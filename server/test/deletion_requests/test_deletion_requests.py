@@ -59,22 +59,28 @@ async def test_erasure_leaves_personal_data_in_no_table(
     assert await list_stored_values(session, values) == []
 
 
+@pytest.fixture(params=["stored", "never stored"])
+def queued_license_id(request, license):
+    return license["id"] if request.param == "stored" else generate_id()
+
+
 async def test_license_edit_that_arrives_after_erasure_is_not_stored(
-    coordinator_client, deletion_request, license, session
+    coordinator_client, deletion_request, queued_license_id, session
 ):
     await complete_request(coordinator_client, deletion_request)
 
-    await coordinator_client.patch(f"/licenses/{license['id']}", json=build_patch(number="NEW-77"))
+    patch = build_patch(number="NEW-77")
+    await coordinator_client.patch(f"/licenses/{queued_license_id}", json=patch)
 
     assert await list_stored_values(session, ["NEW-77"]) == []
 
 
 async def test_license_that_arrives_after_erasure_is_not_stored(
-    coordinator_client, deletion_request, license, session
+    coordinator_client, deletion_request, license, queued_license_id, session
 ):
     await complete_request(coordinator_client, deletion_request)
 
-    await coordinator_client.post("/licenses", json={**license, "id": generate_id()})
+    await coordinator_client.post("/licenses", json={**license, "id": queued_license_id})
 
     assert await list_stored_values(session, [license["number"]]) == []
 
