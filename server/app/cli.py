@@ -8,22 +8,19 @@ from pydantic import ValidationError
 from app.branches.schemas import BranchCreate
 from app.branches.service import create_branch
 from app.context import get_system_time
-from app.database import create_database_engine, create_session_factory
-from app.error_handlers import convert_validation_errors
+from app.database import open_standalone_session
 from app.errors import ApiError
 from app.main import create_api
 from app.settings import DatabaseSettings
+from app.validation_errors import convert_validation_errors
 
 cli = typer.Typer(add_completion=False, pretty_exceptions_enable=False, no_args_is_help=True)
 
 
 async def store_branch(settings: DatabaseSettings, body: BranchCreate) -> None:
-    engine = create_database_engine(settings)
-    try:
-        async with create_session_factory(engine).begin() as session:
-            await create_branch(session, body=body, now=get_system_time())
-    finally:
-        await engine.dispose()
+    async with open_standalone_session(settings) as session:
+        await create_branch(session, body=body, now=get_system_time())
+        await session.commit()
 
 
 @cli.command("create-branch")

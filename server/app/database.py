@@ -1,3 +1,5 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from pathlib import Path
 
 from alembic import command
@@ -30,6 +32,22 @@ def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
 
 def create_session_factory(engine: AsyncEngine) -> SessionFactory:
     return async_sessionmaker(engine, expire_on_commit=False)
+
+
+@asynccontextmanager
+async def open_standalone_session(settings: DatabaseSettings) -> AsyncIterator[AsyncSession]:
+    """Yield a session with its own engine: connections cannot be shared between event loops."""
+    engine = create_database_engine(settings)
+    try:
+        async with create_session_factory(engine)() as session:
+            yield session
+    finally:
+        await engine.dispose()
+
+
+async def begin_consistent_read(session: AsyncSession) -> None:
+    """Start a transaction whose statements all see the database at one instant."""
+    await session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
 
 
 def create_alembic_config(database_url: str) -> Config:

@@ -1,4 +1,5 @@
 from typing import Any
+from uuid import UUID
 
 
 class ApiError(Exception):
@@ -38,6 +39,13 @@ class ConflictError(ApiError):
 
 class InvalidStatusError(ConflictError):
     default_code = "invalid_status"
+
+
+class IdConflictError(ConflictError):
+    """A client-generated id that another record uses. The message reveals nothing about it."""
+
+    def __init__(self, record_id: UUID) -> None:
+        super().__init__(f"id={record_id} is not available", code="id_conflict")
 
 
 class ContentTooLargeError(ApiError):

@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import Select, select
 
 from app.context import Caller, RequestContext
-from app.errors import ConflictError, InvalidFieldError, NotFoundError
+from app.errors import IdConflictError, InvalidFieldError, NotFoundError
 from app.models import BranchRecord
 
 RecordT = TypeVar("RecordT", bound=BranchRecord)
@@ -53,5 +53,5 @@ async def is_already_created(
     """Return whether the branch has `record_id`. Raise 409 if another branch uses that id."""
     record = await context.session.get(model, record_id)
     if record is not None and record.branch_id != context.caller.branch_id:
-        raise ConflictError(f"id={record_id} is not available", code="id_conflict")
+        raise IdConflictError(record_id)
     return record is not None

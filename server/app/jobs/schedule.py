@@ -4,7 +4,7 @@ from celery.schedules import crontab
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.context import Services
-from app.database import create_database_engine, create_session_factory
+from app.database import open_standalone_session
 from app.jobs.auth_purge import purge_expired_auth_records
 from app.jobs.license_reminders import send_license_reminders
 from app.jobs.media_purge import purge_unreferenced_media
@@ -24,10 +24,5 @@ JOBS = {job.__name__: job for job in JOB_SCHEDULES}
 
 
 async def run_job(name: str, settings: DatabaseSettings, services: Services) -> None:
-    # Each run has its own event loop, and connections cannot be shared between loops.
-    engine = create_database_engine(settings)
-    try:
-        async with create_session_factory(engine)() as session:
-            await JOBS[name](session, services)
-    finally:
-        await engine.dispose()
+    async with open_standalone_session(settings) as session:
+        await JOBS[name](session, services)

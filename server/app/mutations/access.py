@@ -6,6 +6,8 @@ from app.context import RequestContext, require_coordinator
 from app.errors import ConflictError, ForbiddenError
 from app.models import WorkOrder, WorkOrderStatus
 from app.mutations.base import FieldMutation, OrderMutation
+from app.work_orders.status import check_not_cancelled
+from app.work_orders.visibility import check_not_reassigned
 
 # How long after a license's expiry the work done under it is still accepted.
 LICENSE_GRACE_PERIOD = timedelta(days=7)
@@ -27,18 +29,13 @@ def check_mutation_access(
         require_coordinator(caller)
         return
 
-    is_assignee = work_order.assignee_id == caller.user_id
-    if not is_assignee and not caller.is_coordinator:
-        raise ForbiddenError(
-            f"{work_order.code} is assigned to another user", code="work_order_reassigned"
-        )
-    if work_order.status == WorkOrderStatus.CANCELLED:
-        raise ConflictError(f"{work_order.code} has status=cancelled", code="work_order_cancelled")
+    check_not_reassigned(caller, work_order)
+    check_not_cancelled(work_order)
     if work_order.status == WorkOrderStatus.COMPLETED:
         if caller.is_coordinator:
             return
         raise ConflictError(f"{work_order.code} has status=completed", code="work_order_completed")
-    if is_assignee:
+    if work_order.assignee_id == caller.user_id:
         check_license_validity(context, work_order, mutation)
 
 

@@ -5,6 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.branches.records import select_branch_records
 from app.context import RequestContext
+from app.database import begin_consistent_read
 from app.deletion_requests.schemas import DeletionRequest as DeletionRequestSchema
 from app.deletion_requests.service import select_visible_requests, serialize_requests
 from app.licenses.expiry import build_expiring_condition
@@ -24,7 +25,6 @@ from app.overview.attention import build_attention_condition
 from app.overview.schemas import MAX_COUNT, Summary
 from app.work_orders.schemas import COMPLETED_KINDS, AttentionKind
 from app.work_orders.schemas import WorkOrder as WorkOrderSchema
-from app.work_orders.snapshots import begin_consistent_read
 from app.work_orders.visibility import build_visible_condition, select_visible_work_orders
 
 RowT = TypeVar("RowT")

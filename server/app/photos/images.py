@@ -4,8 +4,8 @@ from io import BytesIO
 
 from PIL import ExifTags, Image, UnidentifiedImageError
 
-from app.errors import InvalidFieldError
-from app.limits import MAX_PHOTO_PIXELS
+from app.errors import ContentTooLargeError, InvalidFieldError
+from app.limits import MAX_PHOTO_BYTES, MAX_PHOTO_PIXELS
 
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
 MAX_IMAGE_SIDE_PX = 2048
@@ -33,6 +33,8 @@ class ProcessedImage:
 
 def process_image(content: bytes) -> ProcessedImage:
     """Return `content` and its thumbnail as upright JPEG images without metadata."""
+    if len(content) > MAX_PHOTO_BYTES:
+        raise ContentTooLargeError(f"file exceeds {MAX_PHOTO_BYTES} bytes")
     image = decode_image(content)
     thumbnail = image.copy()
     thumbnail.thumbnail((MAX_THUMBNAIL_SIDE_PX, MAX_THUMBNAIL_SIDE_PX))

@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import exists, select
 
 from app.context import RequestContext
-from app.errors import ConflictError
+from app.errors import IdConflictError
 from app.limits import MAX_PHOTO_COUNT
 from app.models import Photo, WorkOrder
 from app.mutations.base import FieldMutation
@@ -23,7 +23,7 @@ class CreatePhoto(FieldMutation):
         if not is_new_record(work_order, work_order.photos, self.payload.id):
             return
         if await context.session.scalar(select(exists().where(Photo.id == self.payload.id))):
-            raise ConflictError(f"id={self.payload.id} is not available", code="id_conflict")
+            raise IdConflictError(self.payload.id)
         own_photos = [photo for photo in work_order.photos if not photo.is_inherited]
         check_record_count(own_photos, max_count=MAX_PHOTO_COUNT, code="too_many_photos")
         work_order.photos.append(Photo(created_by=context.caller.user_id, **dict(self.payload)))

@@ -1,16 +1,20 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Form, Query, Response, status
+from fastapi import APIRouter, Depends, Form, Query, Response, UploadFile, status
 
 from app.dependencies import AppServices, UserContext
 from app.mutations.rest import WriteRequest
 from app.mutations.schemas import MutationReceipt
 from app.photos import service
 from app.photos.mutations import CreatePhoto, DeletePhoto, UpdatePhoto
-from app.photos.schemas import PhotoPatch, PhotoReceipt, PhotoUpload
+from app.photos.schemas import PhotoCreate, PhotoPatch, PhotoReceipt
 
 router = APIRouter(prefix="/photos", tags=["photos"])
+
+
+class PhotoUpload(PhotoCreate):
+    file: UploadFile
 
 
 class JpegResponse(Response):
@@ -38,7 +42,7 @@ async def upload_photo(
     services: AppServices,
 ) -> PhotoReceipt:
     stored_photo = await service.store_upload(
-        request.context, upload=upload, media_storage=services.media_storage
+        request.context, body=upload, file=upload.file.file, media_storage=services.media_storage
     )
     receipt = await request.commit_mutation(
         CreatePhoto, work_order_id=upload.work_order_id, record_id=upload.id, payload=stored_photo

@@ -2,7 +2,6 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import UploadFile
 from pydantic import Field
 
 from app.limits import MAX_CAPTION_LENGTH
@@ -25,12 +24,11 @@ class Photo(PatchableSchema):
     created_by: UUID
 
 
-class PhotoUpload(RequestModel):
+class PhotoCreate(RequestModel):
     id: UUID
     work_order_id: UUID
     caption: Caption = ""
     taken_at: Instant
-    file: UploadFile
 
 
 class StoredPhoto(RequestModel):

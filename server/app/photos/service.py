@@ -1,5 +1,6 @@
 import logging
 from hashlib import sha256
+from typing import BinaryIO
 from uuid import UUID
 
 from sqlalchemy import select
@@ -7,11 +8,10 @@ from sqlalchemy import select
 from app.adapters.media_storage import MediaStorage
 from app.context import RequestContext
 from app.cpu_pool import run_in_cpu_pool
-from app.errors import ContentTooLargeError, NotFoundError, UnavailableError
-from app.limits import MAX_PHOTO_BYTES
+from app.errors import NotFoundError, UnavailableError
 from app.models import Photo, Tombstone, WorkOrder
 from app.photos.images import process_image
-from app.photos.schemas import PhotoUpload, StoredPhoto
+from app.photos.schemas import PhotoCreate, StoredPhoto
 from app.work_orders.visibility import (
     build_known_condition,
     get_known_work_order,
@@ -31,20 +31,18 @@ def get_storage_key(file_key: str) -> str:
 
 
 async def store_upload(
-    context: RequestContext, *, upload: PhotoUpload, media_storage: MediaStorage
+    context: RequestContext, *, body: PhotoCreate, file: BinaryIO, media_storage: MediaStorage
 ) -> StoredPhoto:
     """Write the upload's files. They precede the row, so that no row lacks its files."""
     # A former assignee's upload is stored too: it becomes a late field record.
-    await get_known_work_order(context, work_order_id=upload.work_order_id)
+    await get_known_work_order(context, work_order_id=body.work_order_id)
     await context.session.close()
 
-    if (upload.file.size or 0) > MAX_PHOTO_BYTES:
-        raise ContentTooLargeError(f"file exceeds {MAX_PHOTO_BYTES} bytes")
     # Read in the pool, so that waiting uploads stay in their temporary files.
-    image = await run_in_cpu_pool(lambda: process_image(upload.file.file.read()))
+    image = await run_in_cpu_pool(lambda: process_image(file.read()))
 
     # The key depends on the content, so a repeated upload cannot replace a different image.
-    storage_key = f"{upload.work_order_id}/{sha256(image.content).hexdigest()}.jpg"
+    storage_key = f"{body.work_order_id}/{sha256(image.content).hexdigest()}.jpg"
     try:
         await media_storage.write_file(storage_key, image.content)
         await media_storage.write_file(get_thumbnail_key(storage_key), image.thumbnail)
@@ -53,9 +51,9 @@ async def store_upload(
         message = f"Media storage refused the write: {error.strerror}"
         raise UnavailableError(message, code="media_storage_unavailable") from error
     return StoredPhoto(
-        id=upload.id,
-        caption=upload.caption,
-        taken_at=upload.taken_at,
+        id=body.id,
+        caption=body.caption,
+        taken_at=body.taken_at,
         storage_key=storage_key,
         width=image.width,
         height=image.height,

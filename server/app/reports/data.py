@@ -10,8 +10,9 @@ from sqlalchemy import select
 
 from app.branches.service import get_branch
 from app.context import RequestContext
+from app.database import begin_consistent_read
 from app.errors import ConflictError
-from app.exposure.rule import Exposure, evaluate_exposure
+from app.exposure.rules import Exposure, evaluate_exposure
 from app.models import Device, MeasurementPoint, User, WorkOrder, WorkOrderStatus
 from app.overview.attention import build_attention_condition
 from app.reports.corrections import Correction, load_corrections
@@ -21,7 +22,6 @@ from app.series.trend import load_trend
 from app.treatment_types.schemas import ExposureTarget
 from app.work_orders.aggregate import load_work_order
 from app.work_orders.schemas import AttentionKind
-from app.work_orders.snapshots import begin_consistent_read
 from app.work_orders.status import require_status
 from app.work_orders.visibility import get_visible_work_order
 

@@ -1,7 +1,7 @@
 from uuid import uuid5
 
 from app.context import RequestContext
-from app.errors import ConflictError
+from app.errors import IdConflictError
 from app.models import WorkOrder, WorkOrderStatus
 from app.series.copying import build_next_visit
 from app.series.recurrence import calculate_next_occurrence
@@ -19,7 +19,7 @@ async def schedule_follow_up(
     existing_visit = await context.session.get(WorkOrder, body.id)
     if existing_visit is not None:
         if existing_visit is work_order or existing_visit.series_id != series_id:
-            raise ConflictError(f"id={body.id} is not available", code="id_conflict")
+            raise IdConflictError(body.id)
         return
     license = await get_assignable_license(
         context,

@@ -9,6 +9,7 @@ from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.context import RequestContext
+from app.database import begin_consistent_read
 from app.models import MeasurementPoint, WorkOrder, WorkOrderStatus
 from app.pest_entries.schemas import NO_PESTS_SPECIES
 from app.series.findings import FindingsByPoint, load_findings, normalize_species
@@ -23,7 +24,6 @@ from app.series.schemas import (
     WorsenedPoint,
 )
 from app.series.visits import list_open_visits
-from app.work_orders.snapshots import begin_consistent_read
 from app.work_orders.visibility import get_visible_work_order
 
 # Five years of monthly visits.

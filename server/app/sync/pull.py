@@ -4,10 +4,11 @@ from uuid import UUID
 from sqlalchemy import or_, select, update
 
 from app.context import RequestContext
+from app.database import begin_consistent_read
 from app.models import OPEN_STATUSES, User, WorkOrder
 from app.sync.reference_data import calculate_reference_data_hash, load_reference_data
 from app.sync.schemas import PullRequest, PullResponse
-from app.work_orders.snapshots import begin_consistent_read, load_snapshots
+from app.work_orders.snapshots import load_snapshots
 from app.work_orders.visibility import build_visible_condition
 
 LAST_SYNC_RESOLUTION = timedelta(minutes=1)

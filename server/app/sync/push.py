@@ -6,13 +6,13 @@ from uuid import UUID
 from pydantic import TypeAdapter, ValidationError
 
 from app.context import RequestContext
-from app.error_handlers import convert_validation_errors
 from app.errors import ApiError, InternalError
 from app.mutations.base import BranchMutation, OrderMutation
 from app.mutations.executor import commit_branch_mutations, commit_order_mutations
 from app.mutations.schemas import MutationResult
 from app.schemas import ApiModel, ErrorBody
 from app.sync.mutation_types import PushMutation
+from app.validation_errors import convert_validation_errors
 
 logger = logging.getLogger(__name__)
 mutation_adapter: TypeAdapter[PushMutation] = TypeAdapter(PushMutation)

@@ -4,13 +4,10 @@ from uuid import UUID
 from fastapi import APIRouter, BackgroundTasks, Query, status
 
 from app.adapters.job_queue import enqueue_mail_or_log
-from app.branches.service import get_branch
 from app.dependencies import AppServices, CoordinatorContext, UserContext
-from app.errors import ConflictError
 from app.pagination import PageQuery
 from app.schemas import Page
-from app.updates.notifications import notify_change
-from app.users import membership, profile, service
+from app.users import invitations, membership, profile, service
 from app.users.schemas import PasswordUpdate, ProfilePatch, TeamMember, User, UserInvite
 
 router = APIRouter(tags=["users"])
@@ -50,15 +47,9 @@ async def invite_user(
     services: AppServices,
     background_tasks: BackgroundTasks,
 ) -> TeamMember:
-    branch = await get_branch(context)
-    user = await service.create_user(
-        context.session, branch_id=branch.id, body=body, now=context.now
-    )
-    await notify_change(context, technician_ids=[])
+    user = await invitations.invite_user(context, body=body)
+    mail = await invitations.build_invitation_mail(context, user=user)
     await context.session.commit()
-    mail = service.build_invitation_mail(
-        email=body.email, display_name=body.display_name, branch_name=branch.name
-    )
     background_tasks.add_task(enqueue_mail_or_log, services.job_queue, mail)
     return TeamMember.model_validate(user)
 
@@ -70,13 +61,8 @@ async def resend_invitation(
     services: AppServices,
     background_tasks: BackgroundTasks,
 ) -> TeamMember:
-    branch = await get_branch(context)
     user = await service.get_user(context, user_id=record_id)
-    if not user.is_active or user.email is None:
-        raise ConflictError(f"The user with id={record_id} is deactivated", code="user_inactive")
-    mail = service.build_invitation_mail(
-        email=user.email, display_name=user.display_name, branch_name=branch.name
-    )
+    mail = await invitations.build_invitation_mail(context, user=user)
     background_tasks.add_task(enqueue_mail_or_log, services.job_queue, mail)
     return TeamMember.model_validate(user)
 

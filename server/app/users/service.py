@@ -6,9 +6,8 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
-from app.adapters.mailer import Mail
 from app.context import Caller, RequestContext
-from app.errors import ConflictError, NotFoundError
+from app.errors import ConflictError, IdConflictError, NotFoundError
 from app.models import Credential, User
 from app.pagination import PageQuery, RowPage, fetch_page
 from app.users.schemas import UserInvite
@@ -49,7 +48,7 @@ async def create_user(
     if credential is None:
         raise ConflictError("An account with this email already exists", code="email_in_use")
     if await session.get(User, body.id) is not None:
-        raise ConflictError(f"id={body.id} is not available", code="id_conflict")
+        raise IdConflictError(body.id)
 
     user = User(
         id=body.id,
@@ -62,15 +61,3 @@ async def create_user(
     session.add(user)
     await session.flush()
     return user
-
-
-def build_invitation_mail(*, email: str, display_name: str, branch_name: str) -> Mail:
-    return Mail(
-        recipient=email,
-        subject=f"{branch_name} invited you to Pestmark",
-        body=(
-            f"Hello {display_name},\n\n"
-            f"{branch_name} uses Pestmark for its work orders. Open the app, enter {email} "
-            "and tap Send code to sign in.\n"
-        ),
-    )

@@ -4,7 +4,7 @@ from uuid import UUID
 from app.branches.records import get_referenced_record
 from app.branches.service import get_branch
 from app.context import RequestContext
-from app.errors import ConflictError, InvalidFieldError
+from app.errors import InvalidFieldError
 from app.models import License, SiteData, TreatmentType, User, WorkOrder, WorkOrderStatus
 from app.mutations.patches import apply_edits, select_newer_edits
 from app.series.copying import assign_inherited_records
@@ -13,6 +13,7 @@ from app.supervision.problems import clear_problem
 from app.work_orders import schemas
 from app.work_orders.schemas import WorkOrderCreate, WorkOrderPatch, WorkOrderReceipt
 from app.work_orders.search import update_search_text
+from app.work_orders.status import check_not_cancelled
 from app.work_orders.visibility import get_visible_work_order
 
 ASSIGNMENT_FIELDS = ("assignee_id", "license_id", "scheduled_at")
@@ -66,8 +67,7 @@ async def issue_order_code(context: RequestContext) -> str:
 async def update_work_order(
     context: RequestContext, *, work_order: WorkOrder, patch: WorkOrderPatch
 ) -> None:
-    if work_order.status == WorkOrderStatus.CANCELLED:
-        raise ConflictError(f"{work_order.code} has status=cancelled", code="work_order_cancelled")
+    check_not_cancelled(work_order)
     edits = select_newer_edits(work_order, patch)
 
     treatment_type = work_order.treatment_type

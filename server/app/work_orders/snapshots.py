@@ -5,11 +5,11 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, func, select
-from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute, joinedload
 
 from app import models
 from app.context import RequestContext
+from app.database import begin_consistent_read
 from app.series.findings import load_previous_visits
 from app.work_orders import schemas
 from app.work_orders.schemas import WorkOrderSnapshot
@@ -35,11 +35,6 @@ COLLECTIONS_JSON = func.json_build_object(
     *("treatment_runs", select_json_records(models.TreatmentRun.started_at)),
     *("product_applications", select_json_records(models.ProductApplication.applied_at)),
 )
-
-
-async def begin_consistent_read(session: AsyncSession) -> None:
-    """Start a transaction whose statements all see the database at one instant."""
-    await session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
 
 
 async def get_snapshot(context: RequestContext, *, work_order_id: UUID) -> WorkOrderSnapshot:

@@ -19,6 +19,11 @@ def require_started(work_order: WorkOrder) -> None:
         require_status(work_order, WorkOrderStatus.IN_PROGRESS)
 
 
+def check_not_cancelled(work_order: WorkOrder) -> None:
+    if work_order.status == WorkOrderStatus.CANCELLED:
+        raise ConflictError(f"{work_order.code} has status=cancelled", code="work_order_cancelled")
+
+
 def start_work_order(*, work_order: WorkOrder, started_at: datetime) -> None:
     if work_order.status == WorkOrderStatus.IN_PROGRESS:
         return

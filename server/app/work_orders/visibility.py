@@ -41,8 +41,12 @@ async def get_known_work_order(context: RequestContext, *, work_order_id: UUID) 
 async def get_visible_work_order(context: RequestContext, *, work_order_id: UUID) -> WorkOrder:
     """Return the work order. Raise 403 for a former assignee and 404 for anyone else."""
     work_order = await get_known_work_order(context, work_order_id=work_order_id)
-    if not context.caller.is_coordinator and work_order.assignee_id != context.caller.user_id:
+    check_not_reassigned(context.caller, work_order)
+    return work_order
+
+
+def check_not_reassigned(caller: Caller, work_order: WorkOrder) -> None:
+    if not caller.is_coordinator and work_order.assignee_id != caller.user_id:
         raise ForbiddenError(
             f"{work_order.code} is assigned to another user", code="work_order_reassigned"
         )
-    return work_order

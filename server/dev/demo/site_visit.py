@@ -3,12 +3,11 @@ from datetime import datetime, timedelta
 from io import BytesIO
 from uuid import UUID, uuid4
 
-from fastapi import UploadFile
 from PIL import Image
 
 from app.context import Caller, RequestContext
 from app.photos.mutations import CreatePhoto
-from app.photos.schemas import PhotoUpload
+from app.photos.schemas import PhotoCreate
 from app.photos.service import store_upload
 from dev.demo.branch import TIME_ZONE, DemoBranch
 from dev.demo.equipment import get_device_id
@@ -95,14 +94,13 @@ class SiteVisit:
         user = self.branch.technician
         caller = Caller(user.id, user.branch_id, uuid4(), user.role, TIME_ZONE)
         context = RequestContext(self.branch.session, caller, self.now)
-        upload = PhotoUpload(
-            id=uuid4(),
-            work_order_id=self.work_order_id,
-            caption=caption,
-            taken_at=self.now,
-            file=UploadFile(BytesIO(encode_photo(image))),
+        body = PhotoCreate(
+            id=uuid4(), work_order_id=self.work_order_id, caption=caption, taken_at=self.now
         )
-        photo = await store_upload(context, upload=upload, media_storage=self.branch.media_storage)
+        file = BytesIO(encode_photo(image))
+        photo = await store_upload(
+            context, body=body, file=file, media_storage=self.branch.media_storage
+        )
         mutation = CreatePhoto(
             mutation_id=uuid4(),
             work_order_id=self.work_order_id,

@@ -2,7 +2,7 @@ from datetime import datetime
 
 import pytest
 
-from app.exposure.rule import calculate_hold_duration_seconds, evaluate_exposure
+from app.exposure.rules import calculate_hold_duration_seconds, evaluate_exposure
 from app.models import Reading, WorkOrder
 from app.treatment_types.schemas import ExposureTarget
 from test.support.shared_cases import build_model, load_shared_fixture

@@ -2,7 +2,7 @@ from dataclasses import replace
 
 from reportlab.platypus import Flowable, Spacer
 
-from app.exposure.rule import SECONDS_PER_MINUTE, Exposure
+from app.exposure.rules import SECONDS_PER_MINUTE, Exposure
 from app.reports import theme
 from app.reports.blocks import build_fields, build_heading
 from app.reports.data import ReportData

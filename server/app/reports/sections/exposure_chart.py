@@ -4,7 +4,7 @@ from zoneinfo import ZoneInfo
 from reportlab.lib.colors import Color
 from reportlab.platypus import Flowable
 
-from app.exposure.rule import Exposure, PointExposure
+from app.exposure.rules import Exposure, PointExposure
 from app.reports import theme
 from app.reports.formatting import format_day, format_measurement, format_number
 from app.reports.paths import build_polyline

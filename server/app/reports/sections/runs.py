@@ -1,6 +1,6 @@
 from reportlab.platypus import Flowable
 
-from app.exposure.rule import SECONDS_PER_MINUTE
+from app.exposure.rules import SECONDS_PER_MINUTE
 from app.models import TreatmentRun, TreatmentRunEndReason, TreatmentRunState
 from app.reports import theme
 from app.reports.blocks import build_table_section
