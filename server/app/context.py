@@ -53,7 +53,7 @@ class RequestContext:
         return self.now.astimezone(self.caller.time_zone).date()
 
 
-def require_coordinator(caller: Caller) -> None:
+def check_coordinator_role(caller: Caller) -> None:
     if not caller.is_coordinator:
         raise ForbiddenError(
             f"Expected role=coordinator, got role={caller.role}", code="coordinator_only"

@@ -7,7 +7,7 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.auth.sessions import authenticate_token
-from app.context import RequestContext, Services, require_coordinator
+from app.context import RequestContext, Services, check_coordinator_role
 from app.errors import UnauthorizedError
 from app.settings import Settings
 
@@ -63,7 +63,7 @@ async def authenticate_request(request: Request) -> None:
 
 
 async def get_coordinator_context(context: UserContext) -> RequestContext:
-    require_coordinator(context.caller)
+    check_coordinator_role(context.caller)
     return context
 
 

@@ -16,7 +16,7 @@ from app.models import (
     WorkOrder,
 )
 from app.products.schemas import Fumigant
-from app.readings.symbols import is_same_symbol, normalize_symbol
+from app.readings.symbols import has_quantity_and_unit, is_same_symbol, normalize_symbol
 from app.treatment_runs.state import is_run_open
 
 MAX_READING_AGE = timedelta(hours=2)
@@ -73,7 +73,7 @@ def list_gas_limits(work_order: WorkOrder) -> list[Fumigant]:
 
 
 def is_comparable(reading: Reading, limit: Fumigant) -> bool:
-    return is_same_symbol(reading.quantity, limit.gas) and is_same_symbol(reading.unit, limit.unit)
+    return has_quantity_and_unit(reading, limit.gas, limit.unit)
 
 
 def find_limit(reading: Reading, limits: Sequence[Fumigant]) -> Fumigant | None:

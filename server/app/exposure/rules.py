@@ -7,7 +7,7 @@ from itertools import pairwise
 from uuid import UUID
 
 from app.models import MeasurementPoint, Reading, WorkOrder
-from app.readings.symbols import is_same_symbol
+from app.readings.symbols import has_quantity_and_unit
 from app.treatment_types.schemas import ExposureTarget
 
 SECONDS_PER_MINUTE = 60
@@ -56,11 +56,6 @@ def calculate_longest_gap_seconds(readings: Iterable[Reading]) -> float | None:
     return max(((end - start).total_seconds() for start, end in pairwise(times)), default=None)
 
 
-def is_target_reading(reading: Reading, target: ExposureTarget) -> bool:
-    is_same_unit = is_same_symbol(reading.unit, target.unit)
-    return is_same_unit and is_same_symbol(reading.quantity, target.quantity)
-
-
 def evaluate_exposure(work_order: WorkOrder, target: ExposureTarget) -> Exposure | None:
     """Return None without points. Of equally bad points, the lowest number is the worst."""
     points = work_order.points
@@ -68,7 +63,7 @@ def evaluate_exposure(work_order: WorkOrder, target: ExposureTarget) -> Exposure
         return None
     readings_by_point: dict[UUID, list[Reading]] = {point.id: [] for point in points}
     for reading in sorted(work_order.readings, key=lambda reading: reading.taken_at):
-        if is_target_reading(reading, target):
+        if has_quantity_and_unit(reading, target.quantity, target.unit):
             readings_by_point[reading.point_id].append(reading)
 
     exposures = []

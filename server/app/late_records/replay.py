@@ -9,7 +9,7 @@ from app.models import OPEN_STATUSES, MutationLogEntry, User, WorkOrder, WorkOrd
 from app.mutations.base import FieldMutation
 from app.photos.mutations import CreatePhoto
 from app.supervision.mutations import ReportProblem
-from app.sync.push import mutation_adapter
+from app.sync.mutation_types import mutation_adapter
 from app.work_orders.mutations import CompleteWorkOrder, StartWorkOrder
 
 # These record no field data, so they have no effect on a completed or cancelled work order.

@@ -2,7 +2,7 @@ from typing import Literal
 from uuid import UUID
 
 from app.branches.records import get_branch_record, get_referenced_record, is_already_created
-from app.context import RequestContext, require_coordinator
+from app.context import RequestContext, check_coordinator_role
 from app.licenses.schemas import LicenseCreate, LicensePatch
 from app.models import License, User
 from app.mutations.base import BranchMutation
@@ -15,7 +15,7 @@ class CreateLicense(BranchMutation):
     payload: LicenseCreate
 
     async def apply(self, context: RequestContext) -> set[UUID]:
-        require_coordinator(context.caller)
+        check_coordinator_role(context.caller)
         holder = await get_referenced_record(
             context, User, self.payload.holder_id, field="holderId"
         )
@@ -32,7 +32,7 @@ class UpdateLicense(BranchMutation):
     payload: LicensePatch
 
     async def apply(self, context: RequestContext) -> set[UUID]:
-        require_coordinator(context.caller)
+        check_coordinator_role(context.caller)
         license = await get_branch_record(context, License, self.record_id)
         check_not_erased(await context.session.get_one(User, license.holder_id))
         apply_patch(license, self.payload, now=context.now)

@@ -2,7 +2,7 @@
 
 from datetime import timedelta
 
-from app.context import RequestContext, require_coordinator
+from app.context import RequestContext, check_coordinator_role
 from app.errors import ConflictError, ForbiddenError
 from app.models import WorkOrder, WorkOrderStatus
 from app.mutations.base import FieldMutation, OrderMutation
@@ -26,7 +26,7 @@ def check_mutation_access(
 ) -> None:
     caller = context.caller
     if not isinstance(mutation, FieldMutation):
-        require_coordinator(caller)
+        check_coordinator_role(caller)
         return
 
     check_not_reassigned(caller, work_order)

@@ -22,6 +22,16 @@ from app.work_orders.aggregate import lock_work_order, mark_changed
 MutationT = TypeVar("MutationT", bound=Mutation)
 
 
+async def commit_single_mutation(
+    context: RequestContext, mutation: BranchMutation | OrderMutation
+) -> MutationResult:
+    if isinstance(mutation, BranchMutation):
+        [result] = await commit_branch_mutations(context, [mutation])
+    else:
+        [result] = await commit_order_mutations(context, [mutation])
+    return result
+
+
 async def commit_branch_mutations(
     context: RequestContext, mutations: Sequence[BranchMutation]
 ) -> list[MutationResult]:

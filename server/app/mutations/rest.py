@@ -9,7 +9,9 @@ from app.context import RequestContext
 from app.dependencies import UserContext
 from app.errors import ApiError
 from app.mutations.base import BranchMutation, OrderMutation
-from app.mutations.executor import commit_branch_mutations, commit_order_mutations
+from app.mutations.executor import (
+    commit_single_mutation,
+)
 from app.mutations.patches import Patch
 from app.mutations.schemas import MutationReceipt
 from app.schemas import ErrorBody, Instant, RequestModel
@@ -45,10 +47,7 @@ class MutationRequest:
             "payload": payload,
         }
         mutation = mutation_class.model_validate(fields)
-        if isinstance(mutation, BranchMutation):
-            [result] = await commit_branch_mutations(self.context, [mutation])
-        else:
-            [result] = await commit_order_mutations(self.context, [mutation])
+        result = await commit_single_mutation(self.context, mutation)
         if result.error:
             raise RejectedMutationError(result.status_code, result.error)
         return MutationReceipt(mutation_id=self.mutation_id, id=record_id or work_order_id)

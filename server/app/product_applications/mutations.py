@@ -13,7 +13,7 @@ from app.mutations.base import FieldMutation
 from app.mutations.records import check_record_count, delete_own_record, find_record, is_new_record
 from app.product_applications.schemas import ProductApplicationCreate
 from app.products.schemas import ProductDetails
-from app.work_orders.status import require_started
+from app.work_orders.status import check_started
 
 
 class CreateProductApplication(FieldMutation):
@@ -26,7 +26,7 @@ class CreateProductApplication(FieldMutation):
         body = self.payload
         if not is_new_record(work_order, work_order.product_applications, body.id):
             return
-        require_started(work_order)
+        check_started(work_order)
         product = await get_referenced_record(context, Product, body.product_id, field="productId")
         check_record_count(
             work_order.product_applications,

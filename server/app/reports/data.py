@@ -22,7 +22,7 @@ from app.series.trend import load_trend
 from app.treatment_types.schemas import ExposureTarget
 from app.work_orders.aggregate import load_work_order
 from app.work_orders.schemas import AttentionKind
-from app.work_orders.status import require_status
+from app.work_orders.status import check_status
 from app.work_orders.visibility import get_visible_work_order
 
 TREND_VISIT_COUNT = 6
@@ -87,7 +87,7 @@ async def load_report_data(context: RequestContext, *, work_order_id: UUID) -> R
     session = context.session
     await begin_consistent_read(session)
     work_order = await get_visible_work_order(context, work_order_id=work_order_id)
-    require_status(work_order, WorkOrderStatus.COMPLETED)
+    check_status(work_order, WorkOrderStatus.COMPLETED)
     await check_no_late_gas_record(context, work_order)
     work_order = await load_work_order(session, work_order_id=work_order_id)
 

@@ -8,13 +8,13 @@ from app.series.recurrence import calculate_next_occurrence
 from app.series.schemas import FollowUpCreate
 from app.series.visits import list_open_visits
 from app.work_orders.service import get_assignable_license, insert_work_order
-from app.work_orders.status import require_status
+from app.work_orders.status import check_status
 
 
 async def schedule_follow_up(
     context: RequestContext, *, work_order: WorkOrder, body: FollowUpCreate
 ) -> None:
-    require_status(work_order, WorkOrderStatus.COMPLETED)
+    check_status(work_order, WorkOrderStatus.COMPLETED)
     series_id = work_order.series_id or work_order.id
     existing_visit = await context.session.get(WorkOrder, body.id)
     if existing_visit is not None:

@@ -6,7 +6,7 @@ from app.models import OPEN_STATUSES, WorkOrder, WorkOrderStatus
 from app.mutations.base import CoordinatorMutation, FieldMutation
 from app.supervision.problems import clear_problem
 from app.supervision.schemas import ProblemReport
-from app.work_orders.status import require_status
+from app.work_orders.status import check_status
 
 
 class ReportProblem(FieldMutation):
@@ -34,7 +34,7 @@ class ReviewWorkOrder(CoordinatorMutation):
     type: Literal["workOrder.review"] = "workOrder.review"
 
     async def apply(self, context: RequestContext, work_order: WorkOrder) -> None:
-        require_status(work_order, WorkOrderStatus.COMPLETED)
+        check_status(work_order, WorkOrderStatus.COMPLETED)
         work_order.reviewed_at = work_order.reviewed_at or self.get_effective_time(context.now)
 
 

@@ -2,7 +2,7 @@
 
 from typing import Annotated
 
-from pydantic import Field
+from pydantic import Field, TypeAdapter
 
 from app.clearance.mutations import ClearanceMutation
 from app.devices.mutations import DeviceMutation
@@ -34,3 +34,5 @@ PushMutation = Annotated[
     | WorkOrderMutation,
     Field(discriminator="type"),
 ]
+
+mutation_adapter: TypeAdapter[PushMutation] = TypeAdapter(PushMutation)

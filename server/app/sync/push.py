@@ -3,7 +3,7 @@ from collections import defaultdict
 from collections.abc import Sequence
 from uuid import UUID
 
-from pydantic import TypeAdapter, ValidationError
+from pydantic import ValidationError
 
 from app.context import RequestContext
 from app.errors import ApiError, InternalError
@@ -11,11 +11,10 @@ from app.mutations.base import BranchMutation, OrderMutation
 from app.mutations.executor import commit_branch_mutations, commit_order_mutations
 from app.mutations.schemas import MutationResult
 from app.schemas import ApiModel, ErrorBody
-from app.sync.mutation_types import PushMutation
+from app.sync.mutation_types import mutation_adapter
 from app.validation_errors import convert_validation_errors
 
 logger = logging.getLogger(__name__)
-mutation_adapter: TypeAdapter[PushMutation] = TypeAdapter(PushMutation)
 
 
 class IdentifiedEntry(ApiModel):

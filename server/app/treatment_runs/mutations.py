@@ -10,7 +10,7 @@ from app.mutations.patches import apply_edits, select_newer_edits
 from app.mutations.records import check_record_count, get_record, is_new_record
 from app.treatment_runs.schemas import TreatmentRunCreate, TreatmentRunPatch
 from app.treatment_runs.state import STATE_RANKS, update_end_time
-from app.work_orders.status import require_started
+from app.work_orders.status import check_started
 
 
 class CreateTreatmentRun(FieldMutation):
@@ -21,7 +21,7 @@ class CreateTreatmentRun(FieldMutation):
         body = self.payload
         if not is_new_record(work_order, work_order.treatment_runs, body.id):
             return
-        require_started(work_order)
+        check_started(work_order)
         await get_referenced_record(context, Device, body.device_id, field="deviceId")
         profile = await get_referenced_record(
             context, TreatmentProfile, body.profile_id, field="profileId"

@@ -1,4 +1,4 @@
-from app.context import RequestContext, require_coordinator
+from app.context import RequestContext, check_coordinator_role
 from app.models import WorkOrder
 from app.overview.attention import build_attention_condition
 from app.pagination import RowPage, fetch_page
@@ -10,7 +10,7 @@ from app.work_orders.visibility import select_visible_work_orders
 async def list_work_orders(context: RequestContext, *, query: WorkOrderQuery) -> RowPage[WorkOrder]:
     statement = select_visible_work_orders(context.caller)
     if query.attention:
-        require_coordinator(context.caller)
+        check_coordinator_role(context.caller)
         statement = statement.where(build_attention_condition(context, query.attention))
     if query.license_id:
         statement = statement.where(WorkOrder.license_id == query.license_id)

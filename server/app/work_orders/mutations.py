@@ -2,7 +2,7 @@ from typing import Literal
 from uuid import UUID
 
 from app.branches.records import is_already_created
-from app.context import RequestContext, require_coordinator
+from app.context import RequestContext, check_coordinator_role
 from app.models import WorkOrder
 from app.mutations.base import BranchMutation, CoordinatorMutation, FieldMutation
 from app.series.schemas import FollowUpCreate
@@ -20,7 +20,7 @@ class CreateWorkOrder(BranchMutation):
         return self.payload.id
 
     async def apply(self, context: RequestContext) -> set[UUID]:
-        require_coordinator(context.caller)
+        check_coordinator_role(context.caller)
         if await is_already_created(context, WorkOrder, self.payload.id):
             return set()
         await create_work_order(context, body=self.payload)

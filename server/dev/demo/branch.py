@@ -17,8 +17,10 @@ from app.branches.service import create_branch
 from app.context import Caller, RequestContext
 from app.models import Credential, TreatmentType, User
 from app.mutations.base import BranchMutation, OrderMutation
-from app.mutations.executor import commit_branch_mutations, commit_order_mutations
-from app.sync.push import mutation_adapter
+from app.mutations.executor import (
+    commit_single_mutation,
+)
+from app.sync.mutation_types import mutation_adapter
 from app.users.schemas import UserInvite
 from app.users.service import create_user
 from dev.settings import SERVER_DIRECTORY
@@ -47,17 +49,17 @@ class DemoBranch:
         day = self.now.astimezone(TIME_ZONE).date() + timedelta(days=day_offset)
         return datetime.combine(day, time.fromisoformat(clock_time), TIME_ZONE)
 
+    def build_context(self, user: User, now: datetime) -> RequestContext:
+        caller = Caller(user.id, user.branch_id, uuid4(), user.role, TIME_ZONE)
+        return RequestContext(self.session, caller, now)
+
     async def push_edit(self, user: User, edited_at: datetime, type: str, **fields: object) -> None:
         entry = {"mutation_id": uuid4(), "type": type, "edited_at": edited_at, **fields}
         await self.commit_mutation(user, mutation_adapter.validate_python(entry))
 
     async def commit_mutation(self, user: User, mutation: BranchMutation | OrderMutation) -> None:
-        caller = Caller(user.id, user.branch_id, uuid4(), user.role, TIME_ZONE)
-        context = RequestContext(self.session, caller, mutation.get_effective_time(self.now))
-        if isinstance(mutation, BranchMutation):
-            [result] = await commit_branch_mutations(context, [mutation])
-        else:
-            [result] = await commit_order_mutations(context, [mutation])
+        context = self.build_context(user, mutation.get_effective_time(self.now))
+        result = await commit_single_mutation(context, mutation)
         if result.error and result.error.code != self.expected_error_code:
             raise RuntimeError(f"Demo {mutation.type} was rejected: {result.error.message}")
 

@@ -5,11 +5,10 @@ from uuid import UUID, uuid4
 
 from PIL import Image
 
-from app.context import Caller, RequestContext
 from app.photos.mutations import CreatePhoto
 from app.photos.schemas import PhotoCreate
 from app.photos.service import store_upload
-from dev.demo.branch import TIME_ZONE, DemoBranch
+from dev.demo.branch import DemoBranch
 from dev.demo.equipment import get_device_id
 from dev.demo.photos import encode_photo
 
@@ -92,8 +91,7 @@ class SiteVisit:
 
     async def add_photo(self, image: Image.Image, caption: str) -> None:
         user = self.branch.technician
-        caller = Caller(user.id, user.branch_id, uuid4(), user.role, TIME_ZONE)
-        context = RequestContext(self.branch.session, caller, self.now)
+        context = self.branch.build_context(user, self.now)
         body = PhotoCreate(
             id=uuid4(), work_order_id=self.work_order_id, caption=caption, taken_at=self.now
         )
