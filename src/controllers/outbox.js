@@ -105,9 +105,9 @@ export function createOutbox({ store, userStorage, onChange }) {
   /** Returns the next entries to push. From here on they count as sent. */
   function takeBatch({ maxCount, excludedScopes }) {
     return runInSeries(() => {
-      const entries = Object.entries(store.getState().outbox)
+      const entries = Object.entries(store.getState().outbox.entriesByScope)
         .filter(([scope]) => !excludedScopes.has(scope))
-        .flatMap(([, entries]) => listPushableEntries(entries))
+        .flatMap(([, scopeEntries]) => listPushableEntries(scopeEntries))
         .sort(compareByPushOrder);
       const batch = keepFirstScopes(entries).slice(0, maxCount);
       batch.forEach(entry => neverSentIds.delete(entry.mutation.mutationId));

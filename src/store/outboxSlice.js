@@ -1,35 +1,49 @@
 import { createSlice, original } from '@reduxjs/toolkit';
-import { getScope } from '../core/outboxRules';
+import { getScope, isPending, isUnsent } from '../core/outboxRules';
 import { groupByKey } from '../utils/arrays';
 
 function groupByScope(entries) {
   return groupByKey(entries, entry => getScope(entry.mutation));
 }
 
-function omitEntries(entries = [], omittedEntries) {
+/** Removes the entries with the sequences of `omittedEntries`, then inserts `addedEntries`. */
+function replaceEntries(state, scope, omittedEntries, addedEntries) {
   const omittedSequences = new Set(omittedEntries.map(entry => entry.sequence));
-  return entries.filter(entry => !omittedSequences.has(entry.sequence));
+  const oldEntries = original(state).entriesByScope[scope] ?? [];
+  const newEntries = oldEntries
+    .filter(entry => !omittedSequences.has(entry.sequence))
+    .concat(addedEntries)
+    .sort((a, b) => a.sequence - b.sequence);
+
+  const getCountChange = isCounted =>
+    newEntries.filter(isCounted).length - oldEntries.filter(isCounted).length;
+  state.pendingCount += getCountChange(isPending);
+  state.unsentCount += getCountChange(isUnsent);
+  if (newEntries.length > 0) {
+    state.entriesByScope[scope] = newEntries;
+  } else {
+    delete state.entriesByScope[scope];
+  }
 }
 
-/** Outbox entries by scope, each list in queue order. An edit touches only its own list. */
+/** The counts are stored, so that an edit reads only the entries of its own scope. */
 const outboxSlice = createSlice({
   name: 'outbox',
-  initialState: {},
+  initialState: {
+    // Each list is in queue order.
+    entriesByScope: {},
+    pendingCount: 0,
+    unsentCount: 0,
+  },
   reducers: {
     putEntries(state, { payload }) {
       for (const [scope, entries] of groupByScope(payload)) {
-        const otherEntries = omitEntries(original(state)[scope], entries);
-        state[scope] = [...otherEntries, ...entries].sort(
-          (a, b) => a.sequence - b.sequence,
-        );
+        replaceEntries(state, scope, entries, entries);
       }
     },
     removeEntries(state, { payload }) {
       for (const [scope, entries] of groupByScope(payload)) {
-        state[scope] = omitEntries(original(state)[scope], entries);
-        if (state[scope].length === 0) {
-          delete state[scope];
-        }
+        replaceEntries(state, scope, entries, []);
       }
     },
   },

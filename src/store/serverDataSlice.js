@@ -13,8 +13,11 @@ const serverDataSlice = createSlice({
     lastPulledAt: null,
   },
   reducers: {
-    putServerData(state, { payload: { snapshots, ...cache } }) {
-      Object.assign(state.snapshots, snapshots);
+    putServerData(state, { payload: { snapshots = {}, ...cache } }) {
+      for (const [id, snapshot] of Object.entries(snapshots)) {
+        // Immer skips a frozen object. Otherwise, it would visit every field of every record.
+        state.snapshots[id] = Object.freeze(snapshot);
+      }
       Object.assign(state, cache);
     },
     removeSnapshots(state, { payload: workOrderIds }) {

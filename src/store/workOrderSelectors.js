@@ -62,7 +62,7 @@ export const selectWorkOrder = createSelector(
 export function selectWorkOrders(state) {
   const scopes = new Set([
     ...Object.keys(state.serverData.snapshots),
-    ...Object.keys(state.outbox),
+    ...Object.keys(state.outbox.entriesByScope),
   ]);
   scopes.delete(BRANCH_SCOPE);
   return [...scopes]

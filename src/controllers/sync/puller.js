@@ -20,7 +20,7 @@ export function createPuller({ api, store, userStorage, outbox }) {
   function buildRequest() {
     const state = store.getState();
     const snapshots = Object.values(state.serverData.snapshots);
-    const editedIds = Object.keys(state.outbox).filter(
+    const editedIds = Object.keys(state.outbox.entriesByScope).filter(
       scope => scope !== BRANCH_SCOPE,
     );
     return {
@@ -91,7 +91,7 @@ export function createPuller({ api, store, userStorage, outbox }) {
   async function removeOrphanedDrafts() {
     const state = store.getState();
     const orphanedIds = Object.keys(state.localData.drafts).filter(
-      id => !state.serverData.snapshots[id] && !state.outbox[id],
+      id => !state.serverData.snapshots[id] && !state.outbox.entriesByScope[id],
     );
     await userStorage.removeRecords('draft', orphanedIds);
     store.dispatch(removeDrafts(orphanedIds));

@@ -52,7 +52,7 @@ const useBranchOrders = ({
   );
   const pagedQuery = usePagedQuery(ORDERS_QUERY_NAME, listWorkOrders, query);
   const queryClient = useQueryClient();
-  const outbox = useSelector(state => state.outbox);
+  const outbox = useSelector(state => state.outbox.entriesByScope);
   const snapshots = useSelector(state => state.serverData.snapshots);
   const editedIds = useEditedWorkOrderIds(outbox);
 

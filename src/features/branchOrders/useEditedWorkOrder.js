@@ -28,7 +28,7 @@ const useEditedWorkOrder = workOrderId => {
     const row = buildOrderRow({
       summary: findById(listCachedSummaries(queryClient), workOrderId),
       snapshot: state.serverData.snapshots[workOrderId],
-      entries: state.outbox[workOrderId],
+      entries: state.outbox.entriesByScope[workOrderId],
     });
     return row ?? buildRejectedWorkOrder(selectFormEntries(state, workOrderId));
   });

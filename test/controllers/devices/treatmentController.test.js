@@ -248,5 +248,7 @@ test('queues nothing for a report about a read-only work order', async () => {
   });
   await jest.advanceTimersByTimeAsync(0);
 
-  expect(session.store.getState().outbox[workOrder.id]).toBeUndefined();
+  expect(
+    session.store.getState().outbox.entriesByScope[workOrder.id],
+  ).toBeUndefined();
 });
