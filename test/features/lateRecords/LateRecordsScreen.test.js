@@ -1,6 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { renderOrderAsCoordinator } from '../../support/coordinatorSteps';
-import { buildWorkOrder, COORDINATOR } from '../../support/factories';
+import {
+  buildWorkOrder,
+  COORDINATOR,
+  TECHNICIAN,
+} from '../../support/factories';
 import {
   buildApplication,
   buildGasReading,
@@ -27,6 +31,7 @@ async function renderLateRecords(mutations) {
   const app = await renderOrderAsCoordinator(REASSIGNED_ORDER, {
     mutations,
     products: [FUMIGANT],
+    formerAssignments: [{ id: REASSIGNED_ORDER.id, assigneeId: TECHNICIAN.id }],
   });
   await pressButton(/Late field records/);
   return app;
