@@ -1,7 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { SessionProvider } from '../context/SessionContext';
-import ConfirmationProvider from '../controls/ConfirmationProvider';
 import OverlayHost from '../controls/OverlayHost';
 import SignInScreen from '../features/signIn/SignInScreen';
 import StartupScreen from '../features/startup/StartupScreen';
@@ -27,9 +26,7 @@ const RootNavigator = () => {
     <SessionProvider key={session.id} session={session}>
       <NavigationContainer theme={theme}>
         <OverlayHost>
-          <ConfirmationProvider>
-            <MainStack />
-          </ConfirmationProvider>
+          <MainStack />
         </OverlayHost>
       </NavigationContainer>
     </SessionProvider>

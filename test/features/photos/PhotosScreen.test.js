@@ -90,6 +90,18 @@ describe('grid', () => {
     await waitFor(() => expect(getServerPhotos()).toEqual([]));
   });
 
+  test('closes the confirmation when the order is reassigned', async () => {
+    const { server } = await renderPhotos([buildPhoto()]);
+    await longPressFirstPhoto();
+
+    server.updateWorkOrder(server.data.workOrders[0].id, {
+      assigneeId: COORDINATOR.id,
+    });
+    await advanceTime(POLL_INTERVAL_MS);
+
+    expect(screen.queryByText('Delete this photo?')).not.toBeOnTheScreen();
+  });
+
   test('warns before it deletes the background of the plan', async () => {
     const photo = buildPhoto();
     await renderPhotos([photo], {
