@@ -105,11 +105,11 @@ export function createOutbox({ store, userStorage, onChange }) {
   /** Returns the next entries to push. From here on they count as sent. */
   function takeBatch({ maxCount, excludedScopes }) {
     return runInSeries(() => {
-      const entries = Object.entries(store.getState().outbox.entriesByScope)
+      const pushableEntries = Object.entries(store.getState().outbox.entriesByScope)
         .filter(([scope]) => !excludedScopes.has(scope))
         .flatMap(([, scopeEntries]) => listPushableEntries(scopeEntries))
         .sort(compareByPushOrder);
-      const batch = keepFirstScopes(entries).slice(0, maxCount);
+      const batch = keepFirstScopes(pushableEntries).slice(0, maxCount);
       batch.forEach(entry => neverSentIds.delete(entry.mutation.mutationId));
       return batch;
     });
