@@ -105,7 +105,9 @@ export function createOutbox({ store, userStorage, onChange }) {
   /** Returns the next entries to push. From here on they count as sent. */
   function takeBatch({ maxCount, excludedScopes }) {
     return runInSeries(() => {
-      const pushableEntries = Object.entries(store.getState().outbox.entriesByScope)
+      const pushableEntries = Object.entries(
+        store.getState().outbox.entriesByScope,
+      )
         .filter(([scope]) => !excludedScopes.has(scope))
         .flatMap(([, scopeEntries]) => listPushableEntries(scopeEntries))
         .sort(compareByPushOrder);
