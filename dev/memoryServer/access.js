@@ -29,6 +29,12 @@ export function getRecord(records, id) {
   return record;
 }
 
+export function requireReference(records, id) {
+  if (!findById(records, id)) {
+    throw new HttpError(422, 'unknown_reference');
+  }
+}
+
 /** Throws 404 for a technician to whom the work order was never assigned. */
 export function getKnownWorkOrder({ data, user }, id) {
   const workOrder = getRecord(data.workOrders, id);

@@ -5,6 +5,7 @@ import {
   listFumigantApplications,
 } from '../../src/core/clearance';
 import { findById } from '../../src/utils/arrays';
+import { requireReference } from './access';
 import HttpError from './HttpError';
 
 function checkReadingsDeletable(workOrder, isDeleted) {
@@ -45,9 +46,7 @@ export const CLEARANCE_RULES = {
     if (workOrder.status === 'pending') {
       throw new HttpError(409, 'invalid_status');
     }
-    if (!findById(data.products, mutation.payload.productId)) {
-      throw new HttpError(422, 'unknown_reference');
-    }
+    requireReference(data.products, mutation.payload.productId);
   },
   'productApplication.delete': ({ workOrder, mutation }) => {
     const application = findById(

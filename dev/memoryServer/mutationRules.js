@@ -5,7 +5,7 @@ import { countRemainingPhotos } from '../../src/core/photos';
 import { findById } from '../../src/utils/arrays';
 import { getCalendarDate } from '../../src/utils/dates';
 import { computeUuidV5 } from '../../src/utils/uuidV5';
-import { getRecord } from './access';
+import { getRecord, requireReference } from './access';
 import { CLEARANCE_RULES } from './clearanceRules';
 import HttpError from './HttpError';
 import { checkRecordRules } from './recordRules';
@@ -23,12 +23,6 @@ const COORDINATOR_TYPES = [
 function requireStatus(workOrder, expectedStatus) {
   if (workOrder.status !== expectedStatus) {
     throw new HttpError(409, 'invalid_status');
-  }
-}
-
-function requireReference(records, id) {
-  if (!findById(records, id)) {
-    throw new HttpError(422, 'unknown_reference');
   }
 }
 

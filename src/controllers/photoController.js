@@ -2,11 +2,12 @@ import { isUnsent, isUpload } from '../core/outboxRules';
 import { countRemainingPhotos } from '../core/photos';
 import { putPhotoUris } from '../store/localDataSlice';
 import { selectAllEntries, selectScopeEntries } from '../store/outboxSelectors';
-import { getPhotoFileName, selectHasPhotoFile } from '../store/photoSelectors';
+import { getPhotoFileName } from '../store/photoSelectors';
 import { StorageWriteError } from '../store/userStorage';
 import { selectWorkOrder } from '../store/workOrderSelectors';
 import CodedError from '../utils/CodedError';
 import { generateId } from '../utils/ids';
+import { createPhotoDownloader } from './photoDownloader';
 
 /** Owns the user's photo files. They are addressed by name, because the directory can move. */
 export function createPhotoController({
@@ -18,9 +19,6 @@ export function createPhotoController({
   getNowMs,
 }) {
   const directory = `photos/${store.getState().signedInUser.id}`;
-  const downloadsByPath = new Map();
-  let isDownloading = false;
-  let isStopped = false;
 
   function getPhotoPath(photoId, variant = 'content') {
     return `${directory}/${getPhotoFileName(photoId, variant)}`;
@@ -32,10 +30,6 @@ export function createPhotoController({
       files.getUri(`${directory}/${name}`),
     ]);
     store.dispatch(putPhotoUris(Object.fromEntries(entries)));
-  }
-
-  function listSnapshots() {
-    return Object.values(store.getState().serverData.snapshots);
   }
 
   /** Deletes the files of all photos but the queued ones and `photoIds`. Returns the remaining names. */
@@ -56,7 +50,8 @@ export function createPhotoController({
   }
 
   async function loadFiles() {
-    const photoIds = listSnapshots().flatMap(snapshot =>
+    const { snapshots } = store.getState().serverData;
+    const photoIds = Object.values(snapshots).flatMap(snapshot =>
       snapshot.photos.map(photo => photo.id),
     );
     registerFiles(await deleteFilesExcept(photoIds));
@@ -130,70 +125,6 @@ export function createPhotoController({
     await outbox.dismissEntries(unsentEntries);
   }
 
-  async function downloadFile(photoId, variant, apiPath) {
-    const path = getPhotoPath(photoId, variant);
-    await files.downloadFile(
-      api.getDownloadSource(`${apiPath}/${variant}`),
-      path,
-    );
-    if (isStopped) {
-      await files.deleteFile(path);
-    } else {
-      registerFiles([getPhotoFileName(photoId, variant)]);
-    }
-  }
-
-  /**
-   * Concurrent calls for one file share one download.
-   *
-   * @param {'content' | 'thumbnail'} variant
-   * @param {string} [apiPath] Where the API serves the variants. A late photo has its own.
-   */
-  async function downloadPhoto(
-    photoId,
-    variant,
-    apiPath = `/photos/${photoId}`,
-  ) {
-    if (isStopped || selectHasPhotoFile(store.getState(), photoId, variant)) {
-      return;
-    }
-    const path = getPhotoPath(photoId, variant);
-    if (!downloadsByPath.has(path)) {
-      downloadsByPath.set(
-        path,
-        downloadFile(photoId, variant, apiPath).finally(() =>
-          downloadsByPath.delete(path),
-        ),
-      );
-    }
-    await downloadsByPath.get(path);
-  }
-
-  function listOfflineFiles({ plan, photos }) {
-    return photos.map(({ id }) => ({
-      id,
-      variant: id === plan?.backgroundPhotoId ? 'content' : 'thumbnail',
-    }));
-  }
-
-  /** Downloads the missing thumbnails and plan backgrounds. The next pull retries a failed one. */
-  async function downloadOfflineFiles() {
-    if (isDownloading) {
-      return;
-    }
-    isDownloading = true;
-    for (const { id, variant } of listSnapshots().flatMap(listOfflineFiles)) {
-      if (store.getState().sync.isOnline) {
-        await Promise.allSettled([downloadPhoto(id, variant)]);
-      }
-    }
-    isDownloading = false;
-  }
-
-  function stopDownloads() {
-    isStopped = true;
-  }
-
   return {
     getPhotoPath,
     loadFiles,
@@ -201,8 +132,12 @@ export function createPhotoController({
     addPhoto,
     addPhotos,
     deletePhoto,
-    downloadPhoto,
-    downloadOfflineFiles,
-    stopDownloads,
+    ...createPhotoDownloader({
+      store,
+      files,
+      api,
+      getPhotoPath,
+      registerFiles,
+    }),
   };
 }

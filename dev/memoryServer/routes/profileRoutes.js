@@ -1,7 +1,7 @@
+import { updateRecord } from '../access';
+
 function updateUser({ data, user }, changes) {
-  const updatedUser = { ...user, ...changes };
-  data.users = data.users.map(other => (other === user ? updatedUser : other));
-  return updatedUser;
+  return updateRecord(data, 'users', user.id, changes);
 }
 
 function setPassword({ data, user, token, body }) {

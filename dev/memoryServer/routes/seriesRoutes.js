@@ -3,6 +3,7 @@ import { isWorkOrderOpen } from '../../../src/core/workOrders';
 import { findById } from '../../../src/utils/arrays';
 import { sortByTime } from '../../../src/utils/dates';
 import { generateId } from '../../../src/utils/ids';
+import { getRecord, requireCoordinator } from '../access';
 import HttpError from '../HttpError';
 import { putWorkOrder } from '../mutations';
 import { buildTrend } from '../trend';
@@ -31,13 +32,8 @@ function pickFields(record, names) {
 
 /** Returns the requested work order, with the `seriesId` that its next visit would give it. */
 function getSeriesVisit({ data, user, params }) {
-  if (user.role !== 'coordinator') {
-    throw new HttpError(403, 'coordinator_only');
-  }
-  const workOrder = findById(data.workOrders, params.work_order_id);
-  if (!workOrder) {
-    throw new HttpError(404, 'not_found');
-  }
+  requireCoordinator(user);
+  const workOrder = getRecord(data.workOrders, params.work_order_id);
   return { ...workOrder, seriesId: workOrder.seriesId ?? workOrder.id };
 }
 
