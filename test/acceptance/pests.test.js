@@ -31,20 +31,20 @@ test('acceptance check 11: the form rejects a pest with level 5', async () => {
 });
 
 test('acceptance check 11: a pest with level 3 is saved', async () => {
-  const { getSyncedWorkOrder } = await renderPestEntrySheet();
+  const { syncWorkOrder } = await renderPestEntrySheet();
 
   await enterText('Species', 'Rice weevil');
   await pressElement('radio', '3 High');
   await pressButton('Save');
 
-  const { pestEntries } = await getSyncedWorkOrder();
+  const { pestEntries } = await syncWorkOrder();
   expect(pestEntries).toMatchObject([
     { pointId: POINT.id, species: 'Rice weevil', level: 3 },
   ]);
 });
 
 test('acceptance check 12: deleting a point deletes its readings and pests', async () => {
-  const { getSyncedWorkOrder } = await renderPointDetail({
+  const { syncWorkOrder } = await renderPointDetail({
     readings: [buildReading({ pointId: POINT.id })],
     pestEntries: [buildPestEntry({ pointId: POINT.id })],
   });
@@ -52,7 +52,7 @@ test('acceptance check 12: deleting a point deletes its readings and pests', asy
   await pressButton('Delete point');
   await pressButton('Delete');
 
-  expect(await getSyncedWorkOrder()).toMatchObject({
+  expect(await syncWorkOrder()).toMatchObject({
     points: [],
     readings: [],
     pestEntries: [],

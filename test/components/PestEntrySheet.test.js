@@ -20,7 +20,7 @@ async function savePest(species) {
 
 test('records a recent species with a level in four taps', async () => {
   const secondPoint = buildPoint({ order: 2 });
-  const { getSyncedWorkOrder } = await renderPestEntrySheet({
+  const { syncWorkOrder } = await renderPestEntrySheet({
     points: [POINT, secondPoint],
   });
   await savePest('Stone marten');
@@ -30,7 +30,7 @@ test('records a recent species with a level in four taps', async () => {
   await pressElement('radio', '4 Severe');
   await pressButton('Save');
 
-  const { pestEntries } = await getSyncedWorkOrder();
+  const { pestEntries } = await syncWorkOrder();
   expect(pestEntries[1]).toMatchObject({
     pointId: secondPoint.id,
     species: 'Stone marten',
@@ -48,11 +48,11 @@ test('fills in a species from a misspelled search', async () => {
 });
 
 test('saves a scientific name as the common name', async () => {
-  const { getSyncedWorkOrder } = await renderPestEntrySheet();
+  const { syncWorkOrder } = await renderPestEntrySheet();
 
   await savePest(' mus  Musculus ');
 
-  const { pestEntries } = await getSyncedWorkOrder();
+  const { pestEntries } = await syncWorkOrder();
   expect(pestEntries).toMatchObject([{ species: 'House mouse' }]);
 });
 
@@ -68,18 +68,18 @@ test.each([
 });
 
 test('records one entry for a double tap on Save', async () => {
-  const { getSyncedWorkOrder } = await renderPestEntrySheet();
+  const { syncWorkOrder } = await renderPestEntrySheet();
   await fillForm('Rice weevil');
 
   const button = screen.getByRole('button', { name: 'Save' });
   fireEvent.press(button);
   fireEvent.press(button);
 
-  expect((await getSyncedWorkOrder()).pestEntries).toHaveLength(1);
+  expect((await syncWorkOrder()).pestEntries).toHaveLength(1);
 });
 
 test('replaces "No pests" when a pest is found after all', async () => {
-  const { getSyncedWorkOrder } = await renderPestEntrySheet({
+  const { syncWorkOrder } = await renderPestEntrySheet({
     pestEntries: [
       buildPestEntry({ pointId: POINT.id, species: 'No pests', level: 0 }),
     ],
@@ -87,7 +87,7 @@ test('replaces "No pests" when a pest is found after all', async () => {
 
   await savePest('Rice weevil');
 
-  const { pestEntries } = await getSyncedWorkOrder();
+  const { pestEntries } = await syncWorkOrder();
   expect(pestEntries).toMatchObject([{ species: 'Rice weevil' }]);
 });
 
@@ -115,7 +115,7 @@ test('keeps typed text when the user declines to discard it', async () => {
 });
 
 test('"Same as last visit" fills in the form without saving', async () => {
-  const { getSyncedWorkOrder } = await renderPestEntrySheet({
+  const { syncWorkOrder } = await renderPestEntrySheet({
     previousVisits: [buildPreviousVisit([{ species: 'Roof rat', level: 3 }])],
   });
 
@@ -123,5 +123,5 @@ test('"Same as last visit" fills in the form without saving', async () => {
 
   expect(screen.getByLabelText('Species')).toHaveDisplayValue('Roof rat');
   expect(screen.getByRole('radio', { name: '3 High' })).toBeChecked();
-  expect((await getSyncedWorkOrder()).pestEntries).toEqual([]);
+  expect((await syncWorkOrder()).pestEntries).toEqual([]);
 });

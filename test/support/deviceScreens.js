@@ -40,7 +40,6 @@ export async function renderConnectedDevice(
   await scanDevice(device);
   return {
     ...app,
-    workOrder,
     fakeDevice: app.services.bluetooth.devices[device.serial],
     getSnapshot: () => app.server.getWorkOrder(workOrder.id),
   };

@@ -3,7 +3,6 @@ import { DeviceEventEmitter } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { getAnimatedStyle } from 'react-native-reanimated';
-import { POLL_INTERVAL_MS } from '../../src/controllers/sync/syncController';
 import { buildPlan, buildWorkOrder, TYPE_WITH_PLAN } from './factories';
 import { advanceTime, renderWorkOrder } from './renderApp';
 
@@ -50,14 +49,14 @@ export async function renderPlan(overrides) {
     await advanceFrames();
   }
 
-  /** Waits for the next sync, and returns the server's work order. */
+  /** Also lets the canvas draw the pulled snapshot. */
   async function syncWorkOrder() {
-    await advanceTime(POLL_INTERVAL_MS);
+    const snapshot = await app.syncWorkOrder();
     await advanceFrames();
-    return app.server.getWorkOrder(workOrder.id);
+    return snapshot;
   }
 
-  return { ...app, workOrder, syncWorkOrder };
+  return { ...app, syncWorkOrder };
 }
 
 /** Unlike fireGestureHandler, this leaves the gesture active until `endGesture`. */

@@ -1,6 +1,5 @@
-import { POLL_INTERVAL_MS } from '../../src/controllers/sync/syncController';
 import { buildPoint, buildWorkOrder } from './factories';
-import { advanceTime, pressButton, renderWorkOrder } from './renderApp';
+import { pressButton, renderWorkOrder } from './renderApp';
 
 export const POINT = buildPoint({ label: 'Intake pit' });
 
@@ -17,19 +16,13 @@ export async function renderPestsTab(fields) {
   const workOrder = buildWorkOrder({ points: [POINT], ...fields });
   const app = await renderWorkOrder(workOrder, 'Pests');
 
-  /** Resolves with the server's copy after the next sync. */
-  async function getSyncedWorkOrder() {
-    await advanceTime(POLL_INTERVAL_MS);
-    return app.server.getWorkOrder(workOrder.id);
-  }
-
   /** Changes the work order as another user would, and pulls the change. */
   async function updateOnServer(changes) {
     app.server.updateWorkOrder(workOrder.id, changes);
-    await advanceTime(POLL_INTERVAL_MS);
+    await app.syncWorkOrder();
   }
 
-  return { ...app, getSyncedWorkOrder, updateOnServer };
+  return { ...app, updateOnServer };
 }
 
 export async function renderPointDetail(fields) {

@@ -3,6 +3,7 @@ import App from '../../App';
 import FakeDateTimePicker from '../../dev/fakes/FakeDateTimePicker';
 import { createFakePhotoCamera } from '../../dev/fakes/fakePhotoCamera';
 import FakeQrScanner from '../../dev/fakes/FakeQrScanner';
+import { POLL_INTERVAL_MS } from '../../src/controllers/sync/syncController';
 import { writeCurrentUser } from '../../src/store/phoneStorage';
 import { LICENSE, PHOTO_URI, TECHNICIAN } from './factories';
 import { createTestPhone } from './testPhone';
@@ -100,5 +101,12 @@ export async function openWorkOrder(workOrder, tabName = 'Info') {
 export async function renderWorkOrder(workOrder, tabName, serverData) {
   const app = await renderApp({ workOrders: [workOrder], ...serverData });
   await openWorkOrder(workOrder, tabName);
-  return app;
+
+  /** Resolves with the server's copy after the next sync. */
+  async function syncWorkOrder() {
+    await advanceTime(POLL_INTERVAL_MS);
+    return app.server.getWorkOrder(workOrder.id);
+  }
+
+  return { ...app, workOrder, syncWorkOrder };
 }

@@ -144,9 +144,14 @@ test('stops the stream when the user leaves', async () => {
   expect(listCommandNames(fakeDevice)).toEqual(['read', 'stop']);
 });
 
-test('keeps the screen awake until the user leaves', async () => {
+test('keeps the screen awake', async () => {
   const { simulator } = await renderDeviceReading();
+
   expect(simulator.getState().isScreenKeptAwake).toBe(true);
+});
+
+test('releases the wake lock when the user leaves', async () => {
+  const { simulator } = await renderDeviceReading();
 
   await pressButton('Back');
 

@@ -13,22 +13,22 @@ import {
 import { enterText, pressButton, pressElement } from '../../support/renderApp';
 
 test('records a clean point in one tap', async () => {
-  const { getSyncedWorkOrder } = await renderPestsTab();
+  const { syncWorkOrder } = await renderPestsTab();
 
   await pressButton('No pests at point 1');
 
-  const { pestEntries } = await getSyncedWorkOrder();
+  const { pestEntries } = await syncWorkOrder();
   expect(pestEntries).toMatchObject([{ species: 'No pests', level: 0 }]);
 });
 
 test('records one entry for a double tap on "No pests"', async () => {
-  const { getSyncedWorkOrder } = await renderPestsTab();
+  const { syncWorkOrder } = await renderPestsTab();
 
   const button = screen.getByRole('button', { name: 'No pests at point 1' });
   fireEvent.press(button);
   fireEvent.press(button);
 
-  expect((await getSyncedWorkOrder()).pestEntries).toHaveLength(1);
+  expect((await syncWorkOrder()).pestEntries).toHaveLength(1);
 });
 
 test('summarizes a species across points', async () => {
@@ -66,13 +66,13 @@ test('a point that is checked under the filter stays in the list', async () => {
 });
 
 test('adds a named point without coordinates to an order without a plan', async () => {
-  const { getSyncedWorkOrder } = await renderPestsTab({ points: [] });
+  const { syncWorkOrder } = await renderPestsTab({ points: [] });
 
   await pressButton('Add point');
   await enterText('Name', ' Kitchen ');
   await pressButton('Save');
 
-  const { points } = await getSyncedWorkOrder();
+  const { points } = await syncWorkOrder();
   expect(points).toMatchObject([
     { label: 'Kitchen', order: 1, x: null, y: null },
   ]);

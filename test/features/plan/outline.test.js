@@ -111,13 +111,20 @@ test('adds and moves a vertex with buttons alone', async () => {
   expect((await syncWorkOrder()).plan.outline).toEqual([{ x: 0.05, y: 0 }]);
 });
 
-test('the stack has no back swipe while the plan is open', async () => {
-  const isBackSwipeEnabled = () =>
-    screen.UNSAFE_getAllByType(PanGestureHandler).at(-1).props.enabled;
+function isBackSwipeEnabled() {
+  return screen.UNSAFE_getAllByType(PanGestureHandler).at(-1).props.enabled;
+}
 
+test('the stack has no back swipe while the plan is open', async () => {
   await renderPlan();
+
   expect(isBackSwipeEnabled()).toBe(false);
+});
+
+test('the back swipe returns on another tab', async () => {
+  await renderPlan();
 
   await openTab('Site');
+
   expect(isBackSwipeEnabled()).toBe(true);
 });

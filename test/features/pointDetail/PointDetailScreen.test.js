@@ -26,24 +26,24 @@ test('goes to the next point across a gap in the numbers', async () => {
 });
 
 test('renames the point', async () => {
-  const { getSyncedWorkOrder } = await renderPointDetail();
+  const { syncWorkOrder } = await renderPointDetail();
 
   await pressButton('Rename point');
   await enterText('Name', 'Elevator boot');
   await pressButton('Save');
 
-  expect((await getSyncedWorkOrder()).points[0].label).toBe('Elevator boot');
+  expect((await syncWorkOrder()).points[0].label).toBe('Elevator boot');
 });
 
 test('deletes the user’s own pest entry', async () => {
-  const { getSyncedWorkOrder } = await renderPointDetail({
+  const { syncWorkOrder } = await renderPointDetail({
     pestEntries: [buildPestEntry({ pointId, species: 'Roof rat' })],
   });
 
   await pressButton('Delete Roof rat');
   await pressButton('Delete');
 
-  expect((await getSyncedWorkOrder()).pestEntries).toEqual([]);
+  expect((await syncWorkOrder()).pestEntries).toEqual([]);
 });
 
 test('does not offer to delete another user’s pest entry', async () => {
@@ -112,14 +112,14 @@ test('shows the findings of earlier visits', async () => {
 
 test('records the same as the last visit after confirmation', async () => {
   const finding = { species: 'Roof rat', level: 3 };
-  const { getSyncedWorkOrder } = await renderPointDetail({
+  const { syncWorkOrder } = await renderPointDetail({
     previousVisits: [buildPreviousVisit([finding])],
   });
 
   await pressButton('Same as last visit');
   await pressButton('Save');
 
-  expect((await getSyncedWorkOrder()).pestEntries).toMatchObject([finding]);
+  expect((await syncWorkOrder()).pestEntries).toMatchObject([finding]);
 });
 
 test('offers no edits on a completed order', async () => {
