@@ -21,7 +21,7 @@ export const MAX_MEASURED_MAGNITUDE = 1e9;
 const MAX_FRACTION_DIGITS = 20;
 
 /** Returns a quantity or unit without case, spaces, subscripts or superscripts: PH₃ is ph3. */
-export function normalizeSymbol(symbol) {
+function normalizeSymbol(symbol) {
   return symbol.normalize('NFKC').toLowerCase().replace(/\s/g, '');
 }
 

@@ -69,3 +69,11 @@ test('counts the late field records of a decision', () => {
     'Added 2 late field records',
   );
 });
+
+test('names the height of the plan as its form does', () => {
+  const entry = { type: 'plan.update', payload: { heightM: { value: 12 } } };
+
+  const { detail } = describeHistoryEntry(entry, { recordsById: new Map() });
+
+  expect(detail).toBe('Height: 12 m');
+});

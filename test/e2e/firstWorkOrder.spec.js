@@ -56,8 +56,7 @@ test('a technician completes the first work order of an empty branch offline', a
   await phone.enterText('Surface area', '132,5');
   await phone.openTab('Photos');
   await addPhotoFromGallery(phone, { buffer: jpeg, caption: 'Café store' });
-  await phone.pressButton('Complete');
-  await phone.pressButton('Complete order');
+  await phone.completeOrder();
   await phone.getByText('Waiting to send').waitFor();
   await phone.page.context().setOffline(false);
 

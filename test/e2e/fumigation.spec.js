@@ -33,8 +33,7 @@ test('takes a fumigation from product to clearance offline, and then to the PDF'
   await phone.pressButton('Confirm clearance');
   await phone.getByRole('heading', 'Treatment record').waitFor();
   await phone.pressButton('Back');
-  await phone.pressButton('Complete');
-  await phone.pressButton('Complete order');
+  await phone.completeOrder();
 
   await phone.setConditions({ isOffline: false });
   await phone.getByText('No open orders').waitFor();

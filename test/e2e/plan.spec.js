@@ -111,8 +111,7 @@ test('a technician draws a site by touch and completes the order', async ({
     await phone.pressButton('Shutter');
     await expect(phone.app.getByTestId('plan-background')).toBeVisible();
     await phone.getByRole('radio', 'Select').click();
-    await phone.pressButton('Complete');
-    await phone.pressButton('Complete order');
+    await phone.completeOrder();
   });
 
   await expect

@@ -44,17 +44,14 @@ test('a completed recurring order gives the next visit its plan and findings, of
   await phone.openWorkOrder('Corner Bakery');
   await phone.pressButton('Start');
   await phone.openTab('Photos');
-  await phone.pressButton('Take photo');
-  await phone.pressButton('Shutter');
-  await phone.pressButton('Done');
+  await phone.takePhoto();
   await phone.openTab('Pests');
   await phone.pressButton('Add pest at point 1');
   await phone.getByRole('checkbox', 'House mouse').click();
   await phone.getByRole('radio', '3 High').click();
   await phone.pressButton('Save');
 
-  await phone.pressButton('Complete');
-  await phone.pressButton('Complete order');
+  await phone.completeOrder();
   await phone.getByRole('button', /WO-1002/).waitFor();
   await phone.setConditions({ isOffline: true });
   await phone.pressButton(/WO-1002/);

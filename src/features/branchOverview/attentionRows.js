@@ -1,6 +1,7 @@
+import { formatWorkOrderName } from '../../core/workOrders';
 import { formatDate } from '../../utils/dates';
 import { formatNumber } from '../../utils/numbers';
-import { formatCount, joinDetails } from '../../utils/text';
+import { formatCount } from '../../utils/text';
 
 // The server stops counting here.
 const MAX_COUNT = 1000;
@@ -66,12 +67,12 @@ function buildOrdersRow(summary) {
   const { icon, tone, labels } = ATTENTION_KINDS[kind];
   const row = { icon, tone, title: formatCappedCount(count, ...labels) };
   if (count === 1) {
-    const [{ id, code, clientName }] = examples;
+    const [workOrder] = examples;
     return {
       ...row,
-      subtitle: joinDetails([code, clientName]),
+      subtitle: formatWorkOrderName(workOrder),
       routeName: 'WorkOrder',
-      params: { workOrderId: id },
+      params: { workOrderId: workOrder.id },
     };
   }
   return {

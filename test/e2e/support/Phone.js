@@ -46,6 +46,18 @@ export default class Phone {
     await this.pressButton('Done');
   }
 
+  /** Takes a photo on the Photos tab. */
+  async takePhoto() {
+    await this.pressButton('Take photo');
+    await this.pressButton('Shutter');
+    await this.pressButton('Done');
+  }
+
+  async completeOrder() {
+    await this.pressButton('Complete');
+    await this.pressButton('Complete order');
+  }
+
   /** Sets simulator switches, such as `{ isOffline: true }`. */
   setConditions(conditions) {
     return this.page.evaluate(

@@ -17,9 +17,7 @@ export async function recordFumigation(phone) {
   await phone.pressButton('Start');
 
   await phone.openTab('Photos');
-  await phone.pressButton('Take photo');
-  await phone.pressButton('Shutter');
-  await phone.pressButton('Done');
+  await phone.takePhoto();
 
   await phone.openTab('Pests');
   await phone.pressButton('Add point');

@@ -10,10 +10,11 @@ import {
 } from '../../support/factories';
 import {
   advanceTime,
-  enterText,
+  pickDate,
   pressButton,
   pressElement,
   renderWorkOrder,
+  selectOption,
 } from '../../support/renderApp';
 
 const TECHNICIAN_LICENSE = buildLicense({
@@ -40,11 +41,6 @@ async function renderFollowUpSheet() {
   return { server, listFollowUps };
 }
 
-async function selectTechnician() {
-  await pressButton(/^Technician:/);
-  await pressElement('radio', /Test Technician/);
-}
-
 async function endSeries() {
   await pressButton('End series');
   await screen.findByText('End this series?');
@@ -67,9 +63,7 @@ test('schedules a follow-up in three taps', async () => {
 test('schedules a follow-up on a chosen date', async () => {
   const { listFollowUps } = await renderFollowUpSheet();
 
-  await pressButton(/^Date and time/);
-  await enterText('Picked date', '2027-05-04 14:15');
-  await pressButton('Done');
+  await pickDate('Date and time', '2027-05-04 14:15');
   await pressButton('Schedule');
 
   expect(listFollowUps()).toMatchObject([
@@ -80,7 +74,7 @@ test('schedules a follow-up on a chosen date', async () => {
 test('gives a follow-up to another assignee with their license', async () => {
   const { listFollowUps } = await renderFollowUpSheet();
 
-  await selectTechnician();
+  await selectOption('Technician', /Test Technician/);
   await pressButton('Schedule');
 
   expect(listFollowUps()).toMatchObject([
@@ -90,7 +84,7 @@ test('gives a follow-up to another assignee with their license', async () => {
 
 test('refuses a license that expires before the follow-up', async () => {
   const { listFollowUps } = await renderFollowUpSheet();
-  await selectTechnician();
+  await selectOption('Technician', /Test Technician/);
 
   await pressElement('checkbox', 'In three months');
   await pressButton('Schedule');
