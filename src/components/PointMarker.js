@@ -4,7 +4,7 @@ import useColors from '../hooks/styles/useColors';
 import { PEST_LEVEL_COLORS } from '../themes/palettes';
 import { FONTS, RADII } from '../themes/tokens';
 
-export const POINT_MARKER_SIZE = 36;
+const POINT_MARKER_SIZE = 36;
 
 const FONT_SIZE_RATIO = 0.42;
 const THREE_DIGIT_FONT_SIZE_RATIO = 0.34;

@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 
 /** Returns `(method, path, body)`, which resolves with the JSON of a successful response. */
-export function createRequester(baseUrl, token) {
+function createRequester(baseUrl, token) {
   return async function sendRequest(method, path, body) {
     const response = await fetch(baseUrl + path, {
       method,

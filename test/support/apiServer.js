@@ -13,7 +13,7 @@ const PYTHON = path.join(SERVER_DIRECTORY, '.venv/bin/python');
 const DROP_DATABASE_SCRIPT =
   'import os, dev.database as d; d.drop_database(os.environ["DATABASE_URL"])';
 
-export async function findFreePort() {
+async function findFreePort() {
   const server = net.createServer().listen(0, '127.0.0.1');
   await once(server, 'listening');
   const { port } = server.address();
