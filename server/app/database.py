@@ -4,6 +4,8 @@ from pathlib import Path
 
 from alembic import command
 from alembic.config import Config
+from sqlalchemy import AsyncAdaptedQueuePool, PoolProxiedConnection
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
     AsyncSession,
@@ -11,6 +13,7 @@ from sqlalchemy.ext.asyncio import (
     create_async_engine,
 )
 
+from app.errors import RateLimitError
 from app.settings import DatabaseSettings
 
 ALEMBIC_CONFIG_PATH = Path(__file__).parent.parent / "alembic.ini"
@@ -18,10 +21,23 @@ ALEMBIC_CONFIG_PATH = Path(__file__).parent.parent / "alembic.ini"
 SessionFactory = async_sessionmaker[AsyncSession]
 
 
+class LoadSheddingPool(AsyncAdaptedQueuePool):
+    """Reports a pool timeout as 429, which makes phones back off and keep their edits queued."""
+
+    def connect(self) -> PoolProxiedConnection:
+        try:
+            return super().connect()
+        except PoolTimeoutError as error:
+            message = f"No database connection was free within {self.timeout()} seconds"
+            raise RateLimitError(message, code="server_busy") from error
+
+
 def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
     return create_async_engine(
         settings.database_url,
+        poolclass=LoadSheddingPool,
         pool_size=settings.database_pool_size,
+        pool_timeout=settings.database_pool_timeout_seconds,
         max_overflow=0,
         pool_pre_ping=True,
         # Parameters hold password hashes and personal data, which must stay out of logs.

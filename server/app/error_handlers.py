@@ -3,9 +3,10 @@ from http import HTTPStatus
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
+from sqlalchemy.exc import DBAPIError
 from starlette.exceptions import HTTPException
 
-from app.errors import ApiError, InternalError, InvalidInputError
+from app.errors import ApiError, InternalError, InvalidInputError, UnavailableError
 from app.schemas import ErrorBody
 from app.validation_errors import convert_validation_errors
 
@@ -32,6 +33,9 @@ def register_error_handlers(app: FastAPI) -> None:
     async def handle_http_error(request: Request, error: HTTPException) -> JSONResponse:
         if isinstance(error.__cause__, ApiError):
             return await handle_api_error(request, error.__cause__)
+        if isinstance(error.__cause__, DBAPIError):
+            # From authenticating a large body. FastAPI's 400 would make the phone stop retrying.
+            return await handle_api_error(request, UnavailableError("The database is unavailable"))
         if isinstance(error.__cause__, RecursionError):
             cause = InvalidInputError("The JSON body is nested too deeply", code="nesting_too_deep")
             return await handle_api_error(request, cause)

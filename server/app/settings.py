@@ -14,6 +14,8 @@ class DatabaseSettings(BaseSettings):
 
     database_url: str
     database_pool_size: int = 10
+    # A request waits for the pool up to three times, and a phone abandons it after 10 seconds.
+    database_pool_timeout_seconds: float = 3
 
 
 class Settings(DatabaseSettings):

@@ -79,6 +79,7 @@ const ERROR_MESSAGES = {
     'There is no report while the order is open or its site may be under gas. A coordinator must check the order first.',
   sample_timeout:
     'The device sent no value for 15 seconds. Check it and try again.',
+  server_busy: 'The server is busy. Try again in a moment.',
   storage_write_failed:
     'Not saved. Free some space on this phone and try again.',
   timeout: 'The server is taking too long to answer.',

@@ -9,7 +9,7 @@ from pydantic import BaseModel, ValidationError
 from app.auth.sessions import authenticate_token
 from app.context import Caller, Services
 from app.dependencies import AppServices, SecretKey
-from app.errors import UnauthorizedError
+from app.errors import RateLimitError, UnauthorizedError
 from app.updates.subscriptions import SubscriptionRegistry
 
 TOKEN_TIMEOUT_SECONDS = 5
@@ -35,7 +35,7 @@ async def stream_updates(
         try:
             token = await receive_token(websocket)
             await UpdateStream(websocket, services, token, secret_key).send_updates()
-        except TimeoutError:
+        except (TimeoutError, RateLimitError):
             await websocket.close(TIMEOUT_CLOSE_CODE)
         except UnauthorizedError:
             await websocket.close(UNAUTHORIZED_CLOSE_CODE)

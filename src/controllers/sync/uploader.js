@@ -28,7 +28,7 @@ export function createUploader({ api, store, files, outbox, photos }) {
   }
 
   async function countFailure(entry, error) {
-    if (error.code === 'invalid_token') {
+    if (['invalid_token', 'server_busy'].includes(error.code)) {
       return;
     }
     if (isConnectionError(error)) {

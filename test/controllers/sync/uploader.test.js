@@ -40,6 +40,17 @@ test('a connection that drops during each upload uses none of the tries', async 
   expect(phone.getEntryStates()).toEqual(['pending']);
 });
 
+test('a busy server uses none of the tries', async () => {
+  const phone = await openSyncPhone();
+  await phone.addPhoto();
+
+  await repeatTask(MAX_UPLOAD_ATTEMPT_COUNT, () =>
+    phone.runFaultySync(isUpload, respondWithError(429, 'server_busy')),
+  );
+
+  expect(phone.getEntryStates()).toEqual(['pending']);
+});
+
 test('uploads while the server fails every pull', async () => {
   const phone = await openSyncPhone();
   await phone.addPhoto();
