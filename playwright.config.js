@@ -18,14 +18,14 @@ function buildScreensProject(name, inspector) {
 
 module.exports = defineConfig({
   projects: [
-    { name: 'flows', testDir: 'test/e2e' },
+    { name: 'flows', testDir: 'test/e2e', workers: 1 },
     buildScreensProject('accessibility', accessibility),
     buildScreensProject('screenshots', screenshots),
   ],
   outputDir: 'build/e2e',
   timeout: 180000,
   expect: { timeout: 20000 },
-  workers: 1,
+  workers: 2,
   reporter: 'list',
   use: {
     baseURL,
