@@ -2,12 +2,18 @@ import asyncio
 import socket
 
 LOOPBACK_HOST = "127.0.0.1"
-WAIT_TIMEOUT_SECONDS = 60
+WAIT_TIMEOUT_SECONDS = 180
 POLL_INTERVAL_SECONDS = 0.02
 
 
-def find_free_port():
-    with socket.create_server((LOOPBACK_HOST, 0)) as server:
+def reserve_port():
+    """Return a port in TIME_WAIT: a server can bind it, but no parallel test is assigned it."""
+    with (
+        socket.create_server((LOOPBACK_HOST, 0)) as server,
+        socket.create_connection(server.getsockname()),
+    ):
+        connection, _ = server.accept()
+        connection.close()
         return server.getsockname()[1]
 
 

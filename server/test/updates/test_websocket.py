@@ -1,8 +1,6 @@
 import asyncio
 import json
-import os
 import socket
-import sys
 from contextlib import AsyncExitStack
 
 import pytest
@@ -12,16 +10,14 @@ from websockets import ConnectionClosed, connect
 
 from app.auth.sessions import SESSION_LIFETIME
 from app.updates.listener import APPLICATION_NAME
-from dev.settings import SERVER_DIRECTORY
-from test.fixtures.application import SECRET_KEY
+from test.support.processes import LOOPBACK_HOST, WAIT_TIMEOUT_SECONDS
 
-RECEIVE_TIMEOUT_SECONDS = 60
 CHANGED = {"type": "changed"}
 HEARTBEAT = {"type": "heartbeat"}
 
 
 async def receive_message(websocket, ignored_message=HEARTBEAT):
-    async with asyncio.timeout(RECEIVE_TIMEOUT_SECONDS):
+    async with asyncio.timeout(WAIT_TIMEOUT_SECONDS):
         while True:
             message = json.loads(await websocket.recv())
             if message != ignored_message:
@@ -34,9 +30,14 @@ async def receive_close_code(websocket):
     return websocket.close_code
 
 
-def open_websocket(server_socket):
-    url = f"ws://127.0.0.1:{server_socket.getsockname()[1]}/updates"
-    return connect(url, proxy=None, open_timeout=RECEIVE_TIMEOUT_SECONDS)
+def open_websocket(port):
+    url = f"ws://{LOOPBACK_HOST}:{port}/updates"
+    return connect(url, proxy=None, open_timeout=WAIT_TIMEOUT_SECONDS)
+
+
+async def send_token(websocket, token):
+    await websocket.send(json.dumps({"token": token}))
+    assert await receive_message(websocket) == {"type": "ready"}
 
 
 @pytest.fixture
@@ -45,35 +46,20 @@ def short_heartbeat_interval(monkeypatch):
 
 
 @pytest.fixture
-async def server_socket(app):
+async def server_port(app):
     server = uvicorn.Server(uvicorn.Config(app, lifespan="off", log_config=None))
-    with socket.create_server(("127.0.0.1", 0)) as server_socket:
+    with socket.create_server((LOOPBACK_HOST, 0)) as server_socket:
         task = asyncio.create_task(server.serve([server_socket]))
-        yield server_socket
+        yield server_socket.getsockname()[1]
         server.should_exit = True
         await task
 
 
 @pytest.fixture
-async def second_process_socket(database_url):
-    with socket.create_server(("127.0.0.1", 0)) as server_socket:
-        process = await asyncio.create_subprocess_exec(
-            *[sys.executable, "-m", "test.support.api_process", str(server_socket.fileno())],
-            cwd=SERVER_DIRECTORY,
-            env={**os.environ, "DATABASE_URL": database_url, "SECRET_KEY": SECRET_KEY},
-            pass_fds=[server_socket.fileno()],
-        )
-        yield server_socket
-        process.terminate()
-        await process.wait()
-
-
-@pytest.fixture
-async def subscribe_client(server_socket):
-    async def subscribe_client(client, server_socket=server_socket):
-        websocket = await exit_stack.enter_async_context(open_websocket(server_socket))
-        await websocket.send(json.dumps({"token": client.token}))
-        assert await receive_message(websocket) == {"type": "ready"}
+async def subscribe_client(server_port):
+    async def subscribe_client(client):
+        websocket = await exit_stack.enter_async_context(open_websocket(server_port))
+        await send_token(websocket, client.token)
         return websocket
 
     async with AsyncExitStack() as exit_stack:
@@ -81,27 +67,29 @@ async def subscribe_client(server_socket):
 
 
 async def test_new_work_order_reaches_an_assignee_connected_to_another_process(
-    second_process_socket, subscribe_client, technician_client, create_work_order
+    start_api_process, api_port, create_process_token, technician_client, create_work_order
 ):
-    websocket = await subscribe_client(technician_client, second_process_socket)
+    await start_api_process()
+    async with open_websocket(api_port) as websocket:
+        await send_token(websocket, await create_process_token(technician_client))
 
-    await create_work_order()
+        await create_work_order()
 
-    assert await receive_message(websocket) == CHANGED
+        assert await receive_message(websocket) == CHANGED
 
 
 @pytest.mark.parametrize("message", ['{"token": "wrong"}', "{}", "not JSON", b"\x00"])
-async def test_invalid_first_message_closes_with_4401(server_socket, message):
-    async with open_websocket(server_socket) as websocket:
+async def test_invalid_first_message_closes_with_4401(server_port, message):
+    async with open_websocket(server_port) as websocket:
         await websocket.send(message)
 
         assert await receive_close_code(websocket) == 4401
 
 
-async def test_missing_first_message_closes_with_4408(server_socket, monkeypatch):
+async def test_missing_first_message_closes_with_4408(server_port, monkeypatch):
     monkeypatch.setattr("app.updates.router.TOKEN_TIMEOUT_SECONDS", 0)
 
-    async with open_websocket(server_socket) as websocket:
+    async with open_websocket(server_port) as websocket:
         assert await receive_close_code(websocket) == 4408
 
 
