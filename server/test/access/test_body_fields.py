@@ -34,28 +34,31 @@ async def send_with_fields(client, route_name, record_ids, fields):
     return await route.send_request(client, record_ids, route.build_fields(record_ids) | fields)
 
 
-@pytest.mark.parametrize(
-    ("route_name", "expected_errors"),
-    [
-        ("POST /licenses", {"assignee": UNKNOWN_REFERENCE}),
-        ("POST /work-orders", dict.fromkeys(["assignee", "license", "type"], UNKNOWN_REFERENCE)),
-        (f"PATCH {ORDER}", dict.fromkeys(["assignee", "license", "type"], UNKNOWN_REFERENCE)),
-        (f"PATCH {ORDER}/plan", {"photo": UNKNOWN_REFERENCE}),
-        (f"POST {ORDER}/readings", {"point": RECORD_NOT_FOUND, "device": UNKNOWN_REFERENCE}),
-        (f"POST {ORDER}/pest-entries", {"point": RECORD_NOT_FOUND}),
-        (f"POST {ORDER}/treatment-runs", dict.fromkeys(["device", "profile"], UNKNOWN_REFERENCE)),
-        (f"POST {ORDER}/product-applications", {"product": UNKNOWN_REFERENCE}),
-    ],
-)
 async def test_reference_to_another_branch_is_refused(
-    coordinator_client, record_ids, other_branch_ids, route_name, expected_errors
+    coordinator_client, record_ids, other_branch_ids
 ):
-    route = ROUTES_BY_NAME[route_name]
+    expected_errors = {
+        ("POST /licenses", "assignee"): UNKNOWN_REFERENCE,
+        ("POST /work-orders", "assignee"): UNKNOWN_REFERENCE,
+        ("POST /work-orders", "license"): UNKNOWN_REFERENCE,
+        ("POST /work-orders", "type"): UNKNOWN_REFERENCE,
+        (f"PATCH {ORDER}", "assignee"): UNKNOWN_REFERENCE,
+        (f"PATCH {ORDER}", "license"): UNKNOWN_REFERENCE,
+        (f"PATCH {ORDER}", "type"): UNKNOWN_REFERENCE,
+        (f"PATCH {ORDER}/plan", "photo"): UNKNOWN_REFERENCE,
+        (f"POST {ORDER}/readings", "point"): RECORD_NOT_FOUND,
+        (f"POST {ORDER}/readings", "device"): UNKNOWN_REFERENCE,
+        (f"POST {ORDER}/pest-entries", "point"): RECORD_NOT_FOUND,
+        (f"POST {ORDER}/treatment-runs", "device"): UNKNOWN_REFERENCE,
+        (f"POST {ORDER}/treatment-runs", "profile"): UNKNOWN_REFERENCE,
+        (f"POST {ORDER}/product-applications", "product"): UNKNOWN_REFERENCE,
+    }
 
     errors = {}
-    for name in expected_errors:
+    for route_name, name in expected_errors:
         mixed_ids = record_ids | {name: other_branch_ids[name]}
-        errors[name] = get_error(await route.send_request(coordinator_client, mixed_ids))
+        response = await ROUTES_BY_NAME[route_name].send_request(coordinator_client, mixed_ids)
+        errors[route_name, name] = get_error(response)
 
     assert errors == expected_errors
 
@@ -70,25 +73,25 @@ async def test_follow_up_cannot_be_assigned_to_another_branch(
     assert get_error(response) == UNKNOWN_REFERENCE
 
 
-@pytest.mark.parametrize(
-    ("route_name", "expected_error"),
-    [
-        (f"PATCH {ORDER}/plan", UNKNOWN_REFERENCE),
-        (f"PATCH {ORDER}/points/$point", RECORD_NOT_FOUND),
-        (f"PATCH {ORDER}/treatment-runs/$run", RECORD_NOT_FOUND),
-        (f"POST {ORDER}/readings", RECORD_NOT_FOUND),
-        (f"POST {ORDER}/pest-entries", RECORD_NOT_FOUND),
-        (f"GET {ORDER}/late-records/$late_record/content", (404, "not_found")),
-    ],
-)
 async def test_reference_to_another_work_order_is_refused(
-    coordinator_client, record_ids, work_order, route_name, expected_error
+    coordinator_client, record_ids, work_order
 ):
     mixed_ids = record_ids | {"order": work_order["id"]}
+    expected_errors = {
+        f"PATCH {ORDER}/plan": UNKNOWN_REFERENCE,
+        f"PATCH {ORDER}/points/$point": RECORD_NOT_FOUND,
+        f"PATCH {ORDER}/treatment-runs/$run": RECORD_NOT_FOUND,
+        f"POST {ORDER}/readings": RECORD_NOT_FOUND,
+        f"POST {ORDER}/pest-entries": RECORD_NOT_FOUND,
+        f"GET {ORDER}/late-records/$late_record/content": (404, "not_found"),
+    }
 
-    response = await ROUTES_BY_NAME[route_name].send_request(coordinator_client, mixed_ids)
+    errors = {
+        name: get_error(await ROUTES_BY_NAME[name].send_request(coordinator_client, mixed_ids))
+        for name in expected_errors
+    }
 
-    assert get_error(response) == expected_error
+    assert errors == expected_errors
 
 
 @pytest.mark.parametrize("name", CREATE_ROUTE_NAMES)

@@ -1,6 +1,7 @@
 import pytest
 
 from test.support.openapi import OPERATIONS, SCHEMAS, build_operation_key
+from test.support.responses import get_error
 from test.support.route_table import ROUTES, ROUTES_BY_ACCESS, Access
 
 CALLERS = ["anonymous", "deactivated", "colleague", "former assignee", "other branch"]
@@ -100,7 +101,8 @@ async def test_assignee_gets_403_from_every_coordinator_route(technician_client,
 
     responses = await call_every_route(technician_client, record_ids)
 
-    assert {name: responses[name].status_code for name in names} == dict.fromkeys(names, 403)
+    errors = {name: get_error(responses[name]) for name in names}
+    assert errors == dict.fromkeys(names, (403, "coordinator_only"))
 
 
 @pytest.mark.parametrize("caller", SIGNED_IN_CALLERS)

@@ -196,23 +196,3 @@ async def test_history_records_the_decision(reviewer, former_assignee, action):
 
     [entry, *_] = (await reviewer.client.get_json(f"{reviewer.path}/history"))["items"]
     assert (entry["type"], entry["payload"]) == (f"lateRecords.{action}", {"recordCount": 1})
-
-
-@pytest.mark.parametrize("action", ["add", "dismiss"])
-async def test_technician_gets_403(technician_client, reviewer, action):
-    response = await technician_client.post(
-        f"{reviewer.path}/late-records/{action}", json={"ids": []}
-    )
-
-    assert response.status_code == 403
-
-
-async def test_other_branch_cannot_open_a_late_photo(
-    other_branch_client, reviewer, former_assignee, work_order
-):
-    await former_assignee.client.upload_photo(work_order)
-    [entry] = await reviewer.list_entries()
-
-    response = await other_branch_client.get(f"{reviewer.path}/late-records/{entry['id']}/content")
-
-    assert response.status_code == 404

@@ -28,12 +28,12 @@ def read_report(technician_client):
 
 
 @pytest.fixture
-def complete_and_read(complete_work_order, read_report):
-    async def complete_and_read(work_order):
+def complete_and_read_report(complete_work_order, read_report):
+    async def complete_and_read_report(work_order):
         await complete_work_order(work_order)
         return await read_report(work_order)
 
-    return complete_and_read
+    return complete_and_read_report
 
 
 async def test_report_is_a_pdf_download(coordinator_client, completed_work_order):
@@ -43,12 +43,12 @@ async def test_report_is_a_pdf_download(coordinator_client, completed_work_order
     assert 'filename="service-report-WO-1001.pdf"' in response.headers["Content-Disposition"]
 
 
-@pytest.mark.parametrize(
-    "expected",
-    ["Test branch", "1 Test Street", "Test Technician", "FUM-1", "100 m²", "Page 1 of 1"],
-)
-async def test_smallest_report_identifies_the_visit(completed_work_order, read_report, expected):
-    assert expected in await read_report(completed_work_order)
+async def test_smallest_report_identifies_the_visit(completed_work_order, read_report):
+    expected = ["Test branch", "1 Test Street", "Test Technician", "FUM-1", "100 m²", "Page 1 of 1"]
+
+    report_text = await read_report(completed_work_order)
+
+    assert [text for text in expected if text in report_text] == expected
 
 
 @pytest.mark.parametrize(
@@ -61,11 +61,11 @@ async def test_smallest_report_identifies_the_visit(completed_work_order, read_r
     ],
 )
 async def test_user_text_prints_as_text(
-    create_work_order, complete_and_read, client_name, expected
+    create_work_order, complete_and_read_report, client_name, expected
 ):
     work_order = await create_work_order(clientName=client_name)
 
-    assert expected in await complete_and_read(work_order)
+    assert expected in await complete_and_read_report(work_order)
 
 
 async def test_times_are_in_the_branch_time_zone(
@@ -77,7 +77,7 @@ async def test_times_are_in_the_branch_time_zone(
 
 
 async def test_manual_and_unstable_readings_are_labelled(
-    order_client, point_id, device_id, complete_and_read
+    order_client, point_id, device_id, complete_and_read_report
 ):
     device_fields = {
         "source": "device",
@@ -90,7 +90,7 @@ async def test_manual_and_unstable_readings_are_labelled(
         "readings", pointId=point_id, value=2, isUnstable=True, **device_fields
     )
 
-    text = await complete_and_read(order_client.work_order)
+    text = await complete_and_read_report(order_client.work_order)
 
     assert "1 ppm Manual Detector tube" in text
     assert "2 ppm Unstable TU-1" in text
@@ -100,14 +100,14 @@ async def test_manual_and_unstable_readings_are_labelled(
     "expected", ["3.5 kg 35 g/m²", "0.3 ppm PH₃ 0.1 ppm", "Cleared for entry 8 Jan 2027, 10:00"]
 )
 async def test_fumigation_shows_its_dose_and_clearance(
-    order_client, point_id, application_id, clock, complete_and_read, expected
+    order_client, point_id, application_id, clock, complete_and_read_report, expected
 ):
     await order_client.post_command("aeration")
     clock.advance_time(hours=1)
     await order_client.create_record("readings", pointId=point_id, value=0.1)
     await order_client.post_command("clearance")
 
-    assert expected in await complete_and_read(order_client.work_order)
+    assert expected in await complete_and_read_report(order_client.work_order)
 
 
 @pytest.mark.parametrize(
@@ -119,7 +119,7 @@ async def test_fumigation_shows_its_dose_and_clearance(
     ],
 )
 async def test_report_states_the_exposure_result(
-    technician_client, create_work_order, clock, complete_and_read, values, expected
+    technician_client, create_work_order, clock, complete_and_read_report, values, expected
 ):
     order_client = OrderClient(technician_client, await create_work_order(exposureTarget=TARGET))
     point_id = await order_client.create_record("points")
@@ -127,13 +127,13 @@ async def test_report_states_the_exposure_result(
         await order_client.create_record("readings", pointId=point_id, value=value)
         clock.advance_time(minutes=30)
 
-    assert expected in await complete_and_read(order_client.work_order)
+    assert expected in await complete_and_read_report(order_client.work_order)
 
 
-async def test_target_without_points_is_not_reached(create_work_order, complete_and_read):
+async def test_target_without_points_is_not_reached(create_work_order, complete_and_read_report):
     work_order = await create_work_order(exposureTarget=TARGET)
 
-    assert "The target was not reached" in await complete_and_read(work_order)
+    assert "The target was not reached" in await complete_and_read_report(work_order)
 
 
 async def test_edit_after_completion_is_listed_as_a_correction(
@@ -203,15 +203,3 @@ async def test_open_late_fumigant_application_gets_409(
     response = await technician_client.get(get_report_path(completed_work_order))
 
     assert get_error(response) == (409, "report_unavailable")
-
-
-async def test_colleague_gets_404(colleague_client, completed_work_order):
-    response = await colleague_client.get(get_report_path(completed_work_order))
-
-    assert response.status_code == 404
-
-
-async def test_other_branch_gets_404(other_branch_client, completed_work_order):
-    response = await other_branch_client.get(get_report_path(completed_work_order))
-
-    assert response.status_code == 404

@@ -119,15 +119,3 @@ async def test_follow_up_after_the_license_expiry_returns_422(completed_work_ord
     response = await post_follow_up(completed_work_order, scheduledAt="2031-01-01T09:00:00Z")
 
     assert get_error(response) == (422, "license_expires_before_visit")
-
-
-async def test_technician_gets_403(technician_client, completed_work_order, post_follow_up):
-    response = await post_follow_up(completed_work_order, client=technician_client)
-
-    assert get_error(response) == (403, "coordinator_only")
-
-
-async def test_other_branch_gets_404(other_branch_client, completed_work_order, post_follow_up):
-    response = await post_follow_up(completed_work_order, client=other_branch_client)
-
-    assert response.status_code == 404

@@ -1,11 +1,8 @@
 import asyncio
 
-import pytest
 from sqlalchemy import func, select
 
 from app.models import User
-
-ACTIONS = ["resend-invitation", "deactivate", "reactivate"]
 
 
 async def post_action(client, member, action):
@@ -76,13 +73,3 @@ async def test_one_coordinator_remains_when_two_deactivate_each_other(
     )
 
     assert await session.scalar(select(func.count()).where(User.is_active)) == 1
-
-
-@pytest.mark.parametrize("action", ACTIONS)
-async def test_technician_gets_403(technician_client, colleague_client, action):
-    assert (await post_action(technician_client, colleague_client, action)).status_code == 403
-
-
-@pytest.mark.parametrize("action", ACTIONS)
-async def test_other_branch_gets_404(other_branch_client, technician_client, action):
-    assert (await post_action(other_branch_client, technician_client, action)).status_code == 404
