@@ -37,6 +37,10 @@
         height: 100vh;
         overflow: clip;
       }
+      /* A browser could otherwise scroll to a sheet that is not yet in position. */
+      #root div:has(> [role='dialog']) {
+        overflow: clip;
+      }
       /* In a window as narrow as a phone, the simulator is below the app. */
       #simulator {
         padding: 16px;
