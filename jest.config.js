@@ -21,6 +21,6 @@ module.exports = {
     '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
   },
   transformIgnorePatterns: [
-    'node_modules/(?!@?react-native|@react-navigation|@rneui|@shopify/flash-list|@reduxjs|react-redux|immer|d3-|internmap|qr/)',
+    'node_modules/(?!@?react-native|@react-navigation|@rneui|@shopify/flash-list|@reduxjs|react-redux|immer|d3-|internmap|qr/|uuid/)',
   ],
 };

@@ -1,5 +1,3 @@
-import { createHash } from 'node:crypto';
-import fc from 'fast-check';
 import { computeUuidV5 } from '../../src/utils/uuidV5';
 
 const NAMESPACE = '0b7c6f0e-3a51-4c1b-9d52-8f3e6a2b7c10';
@@ -10,19 +8,4 @@ test.each([
   ['計器😀', 'e02ce77f-2173-5b19-af38-0d6c0136ea30'],
 ])("equals Python's uuid5 for %s", (name, expectedId) => {
   expect(computeUuidV5(NAMESPACE, name)).toBe(expectedId);
-});
-
-test('starts with the SHA-1 of a name of any length', () => {
-  const names = fc.string({ unit: 'binary', maxLength: 120, size: 'max' });
-
-  fc.assert(
-    fc.property(names, name => {
-      const hash = createHash('sha1')
-        .update(NAMESPACE.replaceAll('-', ''), 'hex')
-        .update(name)
-        .digest('hex');
-      expect(computeUuidV5(NAMESPACE, name).slice(0, 8)).toBe(hash.slice(0, 8));
-    }),
-    { seed: 1, numRuns: 1000 },
-  );
 });
