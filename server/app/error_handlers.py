@@ -1,3 +1,4 @@
+import logging
 from http import HTTPStatus
 
 from fastapi import FastAPI, Request
@@ -9,6 +10,8 @@ from starlette.exceptions import HTTPException
 from app.errors import ApiError, InternalError, InvalidInputError, UnavailableError
 from app.schemas import ErrorBody
 from app.validation_errors import convert_validation_errors
+
+logger = logging.getLogger(__name__)
 
 
 def build_error_response(request: Request, status_code: int, body: ErrorBody) -> JSONResponse:
@@ -36,6 +39,13 @@ def register_error_handlers(app: FastAPI) -> None:
         if isinstance(error.__cause__, DBAPIError):
             # From authenticating a large body. FastAPI's 400 would make the phone stop retrying.
             return await handle_api_error(request, UnavailableError("The database is unavailable"))
+        if isinstance(error.__cause__, OSError):
+            # An upload of over 1 MB is written to a temporary file before its route runs.
+            message = f"The upload's temporary file was not written: {error.__cause__.strerror}"
+            logger.error(message)
+            return await handle_api_error(
+                request, UnavailableError(message, code="media_storage_unavailable")
+            )
         if isinstance(error.__cause__, RecursionError):
             cause = InvalidInputError("The JSON body is nested too deeply", code="nesting_too_deep")
             return await handle_api_error(request, cause)

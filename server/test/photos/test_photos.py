@@ -1,5 +1,6 @@
 import errno
 from io import BytesIO
+from unittest.mock import Mock
 
 import pytest
 from PIL import Image
@@ -131,6 +132,15 @@ async def test_full_disk_returns_503_and_adds_no_row(technician_client, work_ord
 
     assert get_error(response) == (503, "media_storage_unavailable")
     assert await list_photos(technician_client, work_order) == []
+
+
+async def test_full_temporary_directory_returns_503(technician_client, work_order, monkeypatch):
+    disk_error = OSError(errno.ENOSPC, "No space left on device")
+    monkeypatch.setattr("tempfile.TemporaryFile", Mock(side_effect=disk_error))
+
+    response = await technician_client.upload_photo(work_order, content=bytes(MAX_PHOTO_BYTES))
+
+    assert get_error(response) == (503, "media_storage_unavailable")
 
 
 async def test_full_disk_is_logged(technician_client, work_order, media_storage, caplog):
