@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { CONNECTION_TIMEOUT_MS } from '../../../src/controllers/devices/connection';
 import { GAS_METER, TREATMENT_UNIT } from '../../support/devices';
-import { scanDevice } from '../../support/deviceScreens';
+import { scanDevice, scanText } from '../../support/deviceScreens';
 import { buildWorkOrder } from '../../support/factories';
 import {
   advanceTime,
@@ -24,6 +24,15 @@ test('repeated scan event: 30 callbacks for one code make one connection', async
 
   expect(requestBluetooth).toHaveBeenCalledTimes(1);
   expect(createLink).toHaveBeenCalledTimes(1);
+});
+
+test('repeated scan event: 30 callbacks for an unsupported code show one message', async () => {
+  await renderDevicesTab();
+  await pressButton('Scan QR');
+
+  await scanText('HELLO');
+
+  expect(screen.getAllByText('Not a supported device')).toHaveLength(1);
 });
 
 test('warns about a device type that the treatment does not allow', async () => {

@@ -49,7 +49,7 @@ test('Undo puts a dragged point back', async () => {
   expect(getItemLocation(POINT.id)).toEqual(POINT_LOCATION);
 });
 
-test('a snapshot does not move the point that is being dragged', async () => {
+test('pull races with input: a snapshot does not move the point that is being dragged', async () => {
   const { server, workOrder, syncWorkOrder } = await renderPlan({
     points: [POINT],
   });

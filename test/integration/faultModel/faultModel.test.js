@@ -68,6 +68,8 @@ test(
       },
     );
 
+    // Every invariant holds for a model that saves no edit.
+    expect(totals.editCount).toBeGreaterThan(0);
     process.stdout.write(
       `Fault model: ${JSON.stringify({ seed: SEED, ...totals })}\n`,
     );
