@@ -25,7 +25,8 @@ const CATEGORIES = {
     label: 'Expiring',
     emptyTitle: 'No license expires soon',
     emptyHint: `A license appears here ${EXPIRY_WARNING_DAYS} days before it expires.`,
-    isMatch: isLicenseExpiring,
+    isMatch: (license, today, holder) =>
+      holder?.isActive && isLicenseExpiring(license, today),
   },
   expired: {
     label: 'Expired',
@@ -39,14 +40,15 @@ const LicensesScreen = ({ navigation, route }) => {
   const { licenses, users } = useReferenceData();
   const today = useToday();
 
-  const erasedUserIds = users
-    .filter(user => user.erasedAt)
-    .map(user => user.id);
+  const findHolder = license =>
+    users.find(user => user.id === license.holderId);
   const sortedLicenses = licenses
-    .filter(license => !erasedUserIds.includes(license.holderId))
+    .filter(license => !findHolder(license)?.erasedAt)
     .sort((a, b) => a.expiresAt.localeCompare(b.expiresAt));
   const listMatches = name =>
-    sortedLicenses.filter(license => CATEGORIES[name].isMatch(license, today));
+    sortedLicenses.filter(license =>
+      CATEGORIES[name].isMatch(license, today, findHolder(license)),
+    );
 
   return (
     <Screen>
