@@ -2,11 +2,8 @@ import { useController, useWatch } from 'react-hook-form';
 import FormDecimalField from '../controls/FormDecimalField';
 import FormDurationField from '../controls/FormDurationField';
 import SelectField from '../controls/SelectField';
-import {
-  getQuantityName,
-  MAX_MEASURED_MAGNITUDE,
-  QUANTITIES,
-} from '../core/quantities';
+import { MAX_MEASURED_MAGNITUDE } from '../core/limits';
+import { getQuantityName, QUANTITIES } from '../core/quantities';
 
 /** Edits the `exposureTarget` of `form`. `emptyLabel` names the choice of having none. */
 const ExposureTargetFields = ({ form, emptyLabel }) => {

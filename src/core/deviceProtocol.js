@@ -1,7 +1,10 @@
 import { decodeUtf8, encodeUtf8 } from '../utils/utf8';
 import { cleanDeviceText, isValidDeviceText } from './deviceText';
-import { MAX_NAME_LENGTH, MAX_UNIT_LENGTH } from './limits';
-import { MAX_MEASURED_MAGNITUDE } from './quantities';
+import {
+  MAX_MEASURED_MAGNITUDE,
+  MAX_NAME_LENGTH,
+  MAX_UNIT_LENGTH,
+} from './limits';
 
 /** The Nordic UART Service and its two characteristics. */
 export const GATT_UUIDS = {

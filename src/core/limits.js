@@ -19,6 +19,7 @@ export const MAX_HUMIDITY_PCT = 100;
 export const MIN_PLAN_SIDE_M = 1;
 export const MAX_PLAN_SIDE_M = 2000;
 export const MAX_PEST_LEVEL = 4;
+export const MAX_MEASURED_MAGNITUDE = 1e9;
 export const MAX_DURATION_MIN = 86400;
 export const MIN_RETENTION_YEARS = 1;
 export const MAX_RETENTION_YEARS = 30;

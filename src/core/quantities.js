@@ -14,9 +14,6 @@ export const TREND_LABELS = {
   falling: 'Still falling',
 };
 
-/** The server refuses a larger value. */
-export const MAX_MEASURED_MAGNITUDE = 1e9;
-
 // The most that Intl.NumberFormat accepts. It prints only the digits that the value has.
 const MAX_FRACTION_DIGITS = 20;
 

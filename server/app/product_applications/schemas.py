@@ -4,8 +4,9 @@ from uuid import UUID
 
 from pydantic import Field
 
+from app.limits import MAX_MEASURED_MAGNITUDE
 from app.products.schemas import ProductDetails
-from app.readings.schemas import MAX_MEASURED_MAGNITUDE, Unit
+from app.readings.schemas import Unit
 from app.schemas import ApiModel, Instant, Number, OptionalName, RequestModel
 
 

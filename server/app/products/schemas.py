@@ -4,8 +4,9 @@ from uuid import UUID
 from pydantic import Field
 
 from app.branches.schemas import SetupRecordCreate
+from app.limits import MAX_MEASURED_MAGNITUDE
 from app.mutations.patches import FieldEdit, Patch, PatchableSchema
-from app.readings.schemas import MAX_MEASURED_MAGNITUDE, Quantity, Unit
+from app.readings.schemas import Quantity, Unit
 from app.schemas import ApiModel, Name, Number, OptionalName, RequestModel
 
 Percentage = Annotated[Number, Field(ge=0, le=100)]

@@ -4,11 +4,9 @@ from uuid import UUID
 
 from pydantic import Field, model_validator
 
-from app.limits import MAX_INSTRUMENT_LENGTH, MAX_UNIT_LENGTH
+from app.limits import MAX_INSTRUMENT_LENGTH, MAX_MEASURED_MAGNITUDE, MAX_UNIT_LENGTH
 from app.models import ReadingMode, ReadingSource, ReadingTrend
 from app.schemas import ApiModel, Instant, Number, RequestModel
-
-MAX_MEASURED_MAGNITUDE = 1e9
 
 Quantity = Annotated[str, Field(min_length=1, max_length=MAX_UNIT_LENGTH)]
 Unit = Annotated[str, Field(min_length=1, max_length=MAX_UNIT_LENGTH)]

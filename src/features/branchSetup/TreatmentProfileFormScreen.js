@@ -16,8 +16,7 @@ import {
   parseDurationField,
 } from '../../core/durationInput';
 import { listOptions } from '../../core/formValues';
-import { MAX_UNIT_LENGTH } from '../../core/limits';
-import { MAX_MEASURED_MAGNITUDE } from '../../core/quantities';
+import { MAX_MEASURED_MAGNITUDE, MAX_UNIT_LENGTH } from '../../core/limits';
 import { buildNameRules, buildTextRules } from '../../core/textRules';
 import useReferenceRecord from '../../hooks/useReferenceRecord';
 import useSetupForm from '../../hooks/useSetupForm';

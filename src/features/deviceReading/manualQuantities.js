@@ -1,9 +1,9 @@
 import { listGasLimits } from '../../core/clearance';
 import { getExposureTarget } from '../../core/exposure';
+import { MAX_MEASURED_MAGNITUDE } from '../../core/limits';
 import {
   getQuantityKey,
   getQuantityName,
-  MAX_MEASURED_MAGNITUDE,
   QUANTITIES,
 } from '../../core/quantities';
 import { groupByKey } from '../../utils/arrays';

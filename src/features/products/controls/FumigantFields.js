@@ -1,7 +1,6 @@
 import FormDecimalField from '../../../controls/FormDecimalField';
 import FormTextField from '../../../controls/FormTextField';
-import { MAX_UNIT_LENGTH } from '../../../core/limits';
-import { MAX_MEASURED_MAGNITUDE } from '../../../core/quantities';
+import { MAX_MEASURED_MAGNITUDE, MAX_UNIT_LENGTH } from '../../../core/limits';
 import { buildTextRules } from '../../../core/textRules';
 
 const FumigantFields = ({ form }) => {
