@@ -11,7 +11,13 @@ import {
   FUMIGANT,
   POINT,
 } from '../../support/fumigation';
+import {
+  getPath,
+  interceptRequests,
+  loseRequest,
+} from '../../support/networkFaults';
 import { pressButton, pressElement } from '../../support/renderApp';
+import { renderBranch } from '../../support/renderBranch';
 
 const REASSIGNED_ORDER = buildWorkOrder({
   assigneeId: COORDINATOR.id,
@@ -79,4 +85,21 @@ test('warns that a late fumigant may have put the site under gas', async () => {
   ]);
 
   expect(screen.getByText(/This site may be under gas/)).toBeOnTheScreen();
+});
+
+test('warns on Info when the late records request fails', async () => {
+  const { server } = await renderBranch('Orders', {
+    workOrders: [REASSIGNED_ORDER],
+  });
+  interceptRequests(
+    server,
+    request => getPath(request).endsWith('/late-records'),
+    loseRequest,
+  );
+
+  await pressButton(new RegExp(REASSIGNED_ORDER.clientName));
+
+  expect(
+    await screen.findByText('Could not check for late field records.'),
+  ).toBeOnTheScreen();
 });
