@@ -33,6 +33,8 @@ test('team and licenses', async ({ phone, inspectState }) => {
   await inspectState('licenses', 'Rodenticide');
   await phone.pressButton('New license');
   await inspectState('license-form', 'Save license');
+  await phone.pressButton(/^Expiry date:/);
+  await inspectState('date-picker', 'Done');
 });
 
 test('setup', async ({ phone, inspectState }) => {
