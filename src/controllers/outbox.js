@@ -72,6 +72,16 @@ export function createOutbox({ store, userStorage, onChange }) {
       );
   }
 
+  /** They leave in the write that queues the delete, or the upload could show the photo again. */
+  function listDeletedPhotoEntries({ mutation }) {
+    if (mutation.type !== 'photo.delete') {
+      return [];
+    }
+    return getScopeEntries(mutation).filter(
+      entry => entry.mutation.recordId === mutation.recordId && isUnsent(entry),
+    );
+  }
+
   function listAcknowledgedEntries() {
     return selectAllEntries(store.getState()).filter(
       entry => entry.state === 'acknowledged',
@@ -87,7 +97,7 @@ export function createOutbox({ store, userStorage, onChange }) {
         mutation,
       }));
       const reducedEntries = [];
-      const supersededEntries = [];
+      const supersededEntries = newEntries.flatMap(listDeletedPhotoEntries);
       for (const entry of listReplaceableEntries(newEntries)) {
         const remainder = omitSupersededFields(entry, newEntries);
         if (!remainder) {

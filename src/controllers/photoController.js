@@ -1,7 +1,7 @@
-import { isUnsent, isUpload } from '../core/outboxRules';
+import { isUpload } from '../core/outboxRules';
 import { countRemainingPhotos } from '../core/photos';
 import { putPhotoUris } from '../store/localDataSlice';
-import { selectAllEntries, selectScopeEntries } from '../store/outboxSelectors';
+import { selectAllEntries } from '../store/outboxSelectors';
 import { getPhotoFileName } from '../store/photoSelectors';
 import { StorageWriteError } from '../store/userStorage';
 import { selectWorkOrder } from '../store/workOrderSelectors';
@@ -112,17 +112,12 @@ export function createPhotoController({
   }
 
   /** The delete is queued even for an unsent photo: an upload may have arrived unacknowledged. */
-  async function deletePhoto({ workOrderId, photoId }) {
-    const unsentEntries = selectScopeEntries(
-      store.getState(),
-      workOrderId,
-    ).filter(entry => entry.mutation.recordId === photoId && isUnsent(entry));
-    await edits.saveEdit({
+  function deletePhoto({ workOrderId, photoId }) {
+    return edits.saveEdit({
       type: 'photo.delete',
       workOrderId,
       recordId: photoId,
     });
-    await outbox.dismissEntries(unsentEntries);
   }
 
   return {

@@ -34,6 +34,22 @@ test('does not upload a photo that was deleted while queued', async () => {
   ]);
 });
 
+test('does not upload a deleted photo whose entry storage failed to remove', async () => {
+  const { session, server, services, restartSession, workOrderId, photoId } =
+    await openSessionWithQueuedPhoto();
+  jest
+    .spyOn(services.storage, 'removeMany')
+    .mockRejectedValueOnce(new Error('disk I/O error'));
+  await session.photos.deletePhoto({ workOrderId, photoId });
+
+  const restartedSession = await restartSession();
+  await restartedSession.sync.requestSync();
+
+  expect(server.data.mutationLog.map(entry => entry.type)).toEqual([
+    'photo.delete',
+  ]);
+});
+
 test('removes the file of a deleted photo at the next start', async () => {
   const { session, services, restartSession, workOrderId, photoId, path } =
     await openSessionWithQueuedPhoto();
