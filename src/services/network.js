@@ -4,7 +4,7 @@ import NetInfo from '@react-native-community/netinfo';
  * Calls `listener(isConnected)` when the connection or its type changes. NetInfo also repeats
  * states and reports each probe that starts, which would reopen the websocket every time.
  */
-function subscribe(listener) {
+function subscribeToConnectivity(listener) {
   let lastState = null;
   return NetInfo.addEventListener(({ type, isInternetReachable }) => {
     const isKnown = typeof isInternetReachable === 'boolean';
@@ -27,5 +27,5 @@ export function createNetwork(apiBaseUrl) {
     useNativeReachability: false,
   });
 
-  return { subscribe };
+  return { subscribe: subscribeToConnectivity };
 }

@@ -45,6 +45,22 @@ test('failed requests of a technician', async ({ phone, inspectState }) => {
   await inspectState('completed-error', /could not be loaded$/);
 });
 
+test('a failed request for the site history', async ({
+  phone,
+  inspectState,
+}) => {
+  const failRequests = await suspendRequests(phone, /\/trend$/);
+  await phone.signInWithPassword(COORDINATOR);
+  await phone.pressButton('Manage branch');
+  await phone.openTab('Orders');
+  await phone.getByRole('searchbox', /^Search/).fill('Alder');
+  await phone.getByRole('button', /Alder/).first().click();
+  await phone.pressButton(/^Site history/);
+  await inspectState('site-history-loading', 'Site history');
+  failRequests();
+  await inspectState('site-history-error', /could not be loaded$/);
+});
+
 test('failed requests of a coordinator', async ({ phone, inspectState }) => {
   const failRequests = await suspendRequests(
     phone,
