@@ -36,9 +36,8 @@ async function startPreview() {
   // For the browser tests.
   window.simulator = simulator;
 
-  const apiPort =
-    new URLSearchParams(location.search).get('apiPort') ??
-    document.body.dataset.apiPort;
+  const query = new URLSearchParams(location.search);
+  const apiPort = query.get('apiPort') ?? document.body.dataset.apiPort;
   const services = {
     ...(await createFakeServices({
       simulator,
@@ -61,9 +60,9 @@ async function startPreview() {
     rootTag: root,
     initialProps: { services },
   });
-  createRoot(document.getElementById('simulator')).render(
-    <SimulatorPanel simulator={simulator} />,
-  );
+  const panel = document.getElementById('simulator');
+  panel.hidden = query.has('hideSimulator');
+  createRoot(panel).render(<SimulatorPanel simulator={simulator} />);
 }
 
 startPreview();

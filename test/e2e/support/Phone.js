@@ -6,8 +6,9 @@ export default class Phone {
     this.app = page.locator('#root');
   }
 
+  /** With the simulator panel below the app, a retried click would scroll the page. */
   openApp() {
-    return this.page.goto(`/?apiPort=${this.apiServer.port}`);
+    return this.page.goto(`/?apiPort=${this.apiServer.port}&hideSimulator`);
   }
 
   /** A string matches the whole name; use a regular expression for a part of it. */

@@ -20,7 +20,6 @@ export const test = baseTest.extend({
     await provide(async (stateName, expectedText) => {
       await phone.getByText(expectedText).first().waitFor();
       // The page could otherwise be scrolled to the simulator panel under the app.
-      await phone.page.addStyleTag({ content: '#simulator { display: none }' });
       await inspector.inspectPage(phone.page, `${areaName}/${stateName}`);
     });
   },
