@@ -25,7 +25,7 @@ module.exports = defineConfig({
   outputDir: 'build/e2e',
   timeout: 180000,
   expect: { timeout: 20000 },
-  workers: 2,
+  workers: '75%',
   reporter: 'list',
   use: {
     baseURL,
