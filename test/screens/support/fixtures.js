@@ -19,7 +19,6 @@ export const test = baseTest.extend({
     const areaName = path.basename(testInfo.file, '.spec.js');
     await provide(async (stateName, expectedText) => {
       await phone.getByText(expectedText).first().waitFor();
-      // The page could otherwise be scrolled to the simulator panel under the app.
       await inspector.inspectPage(phone.page, `${areaName}/${stateName}`);
     });
   },
