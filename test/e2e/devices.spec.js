@@ -52,9 +52,7 @@ test('runs a treatment to its end', async ({ branch, phone }) => {
   await phone.pressButton('Launch');
   await phone.pressButton('Launch now');
   await phone.getByText('Running').waitFor();
-  await phone.page
-    .getByRole('button', { name: 'Finish the running treatment' })
-    .click();
+  await phone.setConditions({ finishTreatment: true });
 
   await expect
     .poll(async () => (await branch.getSnapshot(workOrder)).treatmentRuns)
